@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+/** What the app needs to know of the server's settings. */
+export const appConfigSchema = z.object({
+  publicUrl: z.string(),
+  supportEmail: z.string(),
+  phoneVerification: z.boolean(),
+});
+export type AppConfig = z.infer<typeof appConfigSchema>;

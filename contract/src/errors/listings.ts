@@ -1,0 +1,25 @@
+export const LISTING_ERRORS = {
+  category_required: [400, 'categoryId must be an id from GET /categories.'],
+  title_length: [400, 'The title must have 5 to 80 characters.'],
+  unit_length: [400, 'The unit must have 1 to 30 characters.'],
+  town_unknown: [400, 'The town is not in the town list.'],
+  town_outside_region: [400, 'The town is not in the given region.'],
+  map_point_invalid: [400, 'lat and lng must be given together and lie within Cameroon.'],
+  photo_required: [400, 'At least 1 photo is required.'],
+  photo_duplicate: [400, 'photos contains a storage key more than once.'],
+  photo_limit_exceeded: [400, 'photos exceeds photoLimit: 3, or 10 with the extra_images option.'],
+  upload_not_found: [400, 'A storage key is not an upload of this account.'],
+  upload_missing_file: [400, 'The request must be multipart with one part named file.'],
+  upload_too_large: [413, 'The upload exceeds 15 MB.'],
+  upload_too_many_pixels: [413, 'The image exceeds 60 megapixels.'],
+  upload_not_image: [400, 'The file is not a complete JPEG, PNG, WebP, AVIF or GIF image.'],
+  upload_heic: [
+    400,
+    'HEIC images cannot be decoded. Convert the photo to JPEG and upload it again.',
+  ],
+  listing_state_conflict: [409, 'The status of the listing does not allow this action.'],
+  listing_renewal_used: [
+    409,
+    'The free renewal is used. Buy extend_duration to reactivate the listing.',
+  ],
+} as const;

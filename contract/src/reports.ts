@@ -1,0 +1,7 @@
+export const REPORT_REASONS = [
+  'fraud',
+  'prohibited_item',
+  'offensive_content',
+  'spam',
+  'other',
+] as const;

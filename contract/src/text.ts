@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+// Control characters, unpaired surrogates, zero-width spaces and bidirectional overrides.
+const UNPRINTABLE_PATTERN = /(?![\n\t])[\p{Cc}\p{Cs}\u200b\u202a-\u202e\u2066-\u2069\ufeff]/gu;
+
+export function cleanMultilineText(text: string): string {
+  return text.replace(UNPRINTABLE_PATTERN, '').normalize('NFC').trim();
+}
+
+export function cleanSingleLineText(text: string): string {
+  return cleanMultilineText(text).replace(/\s+/g, ' ');
+}
+
+/** Reduces text to lowercase words without accents, ligatures or punctuation, for comparison. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/œ/g, 'oe')
+    .replace(/æ/g, 'ae')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+/** Base of every free-text input: PostgreSQL rejects the NUL characters that this removes. */
+export const singleLineTextSchema = z.string('required').overwrite(cleanSingleLineText);
+export const multilineTextSchema = z.string('required').overwrite(cleanMultilineText);
