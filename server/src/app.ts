@@ -1,0 +1,48 @@
+import type { Logger } from 'pino';
+
+import type { Adapters, AppContext } from './context';
+import { createDatabase, createPool } from './database/connection';
+import { createHttpServer, type HttpServer } from './http/httpServer';
+import { runSweeps, startWorker } from './jobs/worker';
+import { migrateDatabase } from './migrate';
+import { findViewer } from './modules/auth/sessions';
+import { MODULES } from './modules/modules';
+import { createSocketServer } from './realtime/socketServer';
+import type { AppSettings } from './settings';
+
+export interface App {
+  server: HttpServer;
+  context: AppContext;
+  runSweeps(): Promise<void>;
+}
+
+/** Builds the server for production, development and tests. `server.close()` releases everything. */
+export async function buildApp(
+  settings: AppSettings,
+  adapters: Adapters,
+  logger: Logger,
+): Promise<App> {
+  const pool = createPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, logger);
+  const database = createDatabase(pool);
+  await migrateDatabase({ database, pool, logger });
+
+  const io = createSocketServer(pool, logger);
+  const context: AppContext = { ...adapters, settings, logger, pool, database, io };
+  const server = await createHttpServer(context, (token) => findViewer(context, token));
+  for (const serverModule of MODULES) serverModule.registerRoutes?.(server, context);
+  io.attach(server.server);
+  const worker = await startWorker(context, MODULES);
+
+  // Closing the transports, unlike disconnecting the sockets, makes clients reconnect.
+  server.addHook('preClose', (done) => {
+    io.engine.close();
+    done();
+  });
+  server.addHook('onClose', async () => {
+    await worker.stop();
+    await io.of('/').adapter.close();
+    await pool.end();
+  });
+
+  return { server, context, runSweeps: () => runSweeps(context, MODULES) };
+}

@@ -1,0 +1,50 @@
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type Selectable,
+  type Transaction as KyselyTransaction,
+} from 'kysely';
+import pg from 'pg';
+import type { BaseLogger } from 'pino';
+
+import type { Tables } from './tables';
+
+/** Either the pool or an open transaction. */
+export type Database = Kysely<Tables>;
+export type Transaction = KyselyTransaction<Tables>;
+export type Row<TableName extends keyof Tables> = Selectable<Tables[TableName]>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// Rows arrive in the contract's types: counts and sums as numbers, instants as ISO strings.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+
+export function createPool(
+  databaseUrl: string,
+  poolSize: number,
+  logger: Pick<BaseLogger, 'warn'>,
+): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+  // Without both listeners, a dropped connection is an unhandled error that ends the process.
+  const logConnectionError = (error: Error): void => {
+    logger.warn({ err: error }, 'PostgreSQL connection failed');
+  };
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+}

@@ -1,0 +1,47 @@
+import type { BusinessType, LanguageSetting, Profile, User } from '@luumo/contract/accounts';
+import type { Language, Timestamp } from '@luumo/contract/common';
+import type { Region } from '@luumo/contract/regions';
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  users: {
+    id: Generated<string>;
+    authSubject: string | null;
+    phone: string | null;
+    displayName: string;
+    role: Generated<User['role']>;
+    language: Generated<LanguageSetting>;
+    deviceLanguage: Language;
+    status: User['status'];
+    termsAcceptedAt: Timestamp | null;
+    createdAt: Timestamp;
+  };
+  profiles: {
+    id: Generated<string>;
+    userId: string;
+    kind: Profile['kind'];
+    name: string;
+    businessType: BusinessType | null;
+    isPartner: Generated<boolean>;
+    region: Region;
+    logoKey: string | null;
+    whatsappOptIn: Generated<boolean>;
+    activeProfile: boolean;
+  };
+  sessions: {
+    id: Generated<string>;
+    userId: string;
+    tokenHash: string;
+    createdAt: Timestamp;
+    expiresAt: Timestamp;
+  };
+  verificationCodes: {
+    id: Generated<string>;
+    subjectHash: string;
+    codeHash: string;
+    failedAttempts: Generated<number>;
+    expiresAt: Timestamp;
+  };
+  suspendedAddresses: { emailHash: string; expiresAt: Timestamp };
+  rateLimitWindows: { keyHash: string; hitCount: number; expiresAt: Timestamp };
+}

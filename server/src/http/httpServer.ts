@@ -1,0 +1,81 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { MAX_JSON_BYTES, MAX_UPLOAD_BYTES } from '@luumo/contract/limits';
+import createSerializer, { type Schema } from 'fast-json-stringify';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import type { AppContext } from '../context';
+import { AppError, createValidationError } from '../errors';
+import { authorizeRequest, type ViewerLookup } from './access';
+import { handleError } from './errorHandler';
+import { registerOpenApi } from './openApi';
+
+export type HttpServer = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export async function createHttpServer(
+  { settings, logger }: AppContext,
+  findViewer: ViewerLookup,
+): Promise<HttpServer> {
+  const loggerInstance: FastifyBaseLogger = logger;
+  const server = fastify({
+    loggerInstance,
+    // URLs hold search words and callback secrets.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: settings.TRUSTED_PROXIES,
+    frameworkErrors: handleError,
+  });
+
+  server.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
+    const result = schema.safeParse(input);
+    return result.success
+      ? { value: result.data }
+      : { error: createValidationError(result.error.issues) };
+  });
+  // The serializer writes only the fields of the response schema, so private columns cannot leak.
+  server.setSerializerCompiler<z.ZodType>(({ schema }) =>
+    createSerializer(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as Schema),
+  );
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(() => {
+    throw new AppError('not_found');
+  });
+
+  await server.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      // The web app reads picked photos through blob: URLs, and may send crash reports.
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:', 'https:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  // Sessions are bearer tokens and never cookies, so any origin may call the API.
+  await server.register(cors, {
+    origin: '*',
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after'],
+    maxAge: 7200,
+  });
+  await server.register(multipart, {
+    limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 4, fieldSize: 100 },
+  });
+
+  server.decorateRequest('viewer', null);
+  server.addHook('onRequest', (request) => authorizeRequest(request, findViewer));
+  await registerOpenApi(server);
+  return server.withTypeProvider<ZodTypeProvider>();
+}

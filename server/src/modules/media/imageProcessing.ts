@@ -1,0 +1,59 @@
+import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PIXELS, MAX_UPLOAD_PIXELS } from '@luumo/contract/limits';
+import type { ImageVariant } from '@luumo/contract/media';
+import sharp, { type Sharp } from 'sharp';
+
+import { AppError } from '../../errors';
+
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
+const JPEG_QUALITIES = [80, 65, 50, 35, 20, 10, 5];
+const PREVIEW_SIDE_PIXELS = 800;
+
+// Each upload is decoded once, so the operation cache would only hold memory.
+sharp.cache(false);
+
+async function decodeImage(content: Buffer): Promise<Sharp> {
+  const { format, compression, width, height } = await sharp(content, {
+    limitInputPixels: false,
+  }).metadata();
+  if (!ACCEPTED_FORMATS.includes(format)) throw new AppError('upload_not_image');
+  if (compression === 'hevc') throw new AppError('upload_heic');
+  if (width * height > MAX_UPLOAD_PIXELS) throw new AppError('upload_too_many_pixels');
+
+  // Phone cameras write JPEGs that raise harmless decoder warnings.
+  const { data, info } = await sharp(content, { failOn: 'error' })
+    .autoOrient()
+    .resize(MAX_PHOTO_SIDE_PIXELS, MAX_PHOTO_SIDE_PIXELS, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+}
+
+async function encodeFullImage(image: Sharp): Promise<Buffer> {
+  for (const quality of JPEG_QUALITIES) {
+    const content = await image.clone().jpeg({ quality, progressive: true }).toBuffer();
+    if (content.length <= MAX_PHOTO_BYTES) return content;
+  }
+  throw new AppError('upload_not_image');
+}
+
+/** Every variant is encoded from raw pixels, so no metadata of the upload survives. */
+export async function createImageVariants(content: Buffer): Promise<Record<ImageVariant, Buffer>> {
+  const image = await decodeImage(content).catch((cause: unknown) => {
+    throw cause instanceof AppError ? cause : new AppError('upload_not_image', { cause });
+  });
+  const [full, preview, thumbnail] = await Promise.all([
+    encodeFullImage(image),
+    image
+      .clone()
+      .resize(PREVIEW_SIDE_PIXELS, PREVIEW_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+      .webp({ quality: 60, effort: 2 })
+      .toBuffer(),
+    image.clone().resize(320, 240).webp({ quality: 50 }).toBuffer(),
+  ]);
+  return { 'full.jpg': full, 'preview.webp': preview, 'thumbnail.webp': thumbnail };
+}

@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../serverModule';
+import { deliverNotice } from './deliverNotice';
+
+export const noticesModule: ServerModule = { jobs: { deliver_notice: deliverNotice } };

@@ -1,0 +1,48 @@
+import { RATE_LIMITS, type RateLimitName } from '@luumo/contract/limits';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { sql } from 'kysely';
+
+import type { AppContext } from '../../context';
+import type { Transaction } from '../../database/connection';
+import { AppError } from '../../errors';
+import { computeKeyedHash } from '../../keyedHash';
+import { addDuration } from '../../time';
+
+/**
+ * Counts one action by `subject` (a user id, address or number) and throws a 429 past the limit.
+ * The count rolls back with the transaction, so a rejected action uses none of the allowance.
+ */
+export async function consumeRateLimit(
+  { clock, settings }: AppContext,
+  transaction: Transaction,
+  name: RateLimitName,
+  subject: string,
+  maxCount: number = RATE_LIMITS[name].maxCount,
+): Promise<void> {
+  const now = clock.now();
+  const isWindowOpen = sql`rate_limit_windows.expires_at > ${now}`;
+  const { hitCount, expiresAt } = await transaction
+    .insertInto('rateLimitWindows')
+    .values({
+      keyHash: computeKeyedHash(settings.SECRET_KEY, `${name}:${subject}`),
+      hitCount: 1,
+      expiresAt: addDuration(now, { seconds: RATE_LIMITS[name].windowSeconds }),
+    })
+    .onConflict((conflict) =>
+      conflict.column('keyHash').doUpdateSet({
+        hitCount: sql`CASE WHEN ${isWindowOpen} THEN rate_limit_windows.hit_count + 1 ELSE 1 END`,
+        expiresAt: sql`CASE WHEN ${isWindowOpen} THEN rate_limit_windows.expires_at ELSE excluded.expires_at END`,
+      }),
+    )
+    .returning(['hitCount', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+
+  if (hitCount > maxCount) {
+    const retryAfterSeconds = differenceInSeconds(expiresAt, now, { roundingMethod: 'ceil' });
+    throw new AppError(name, { retryAfterSeconds });
+  }
+}
+
+export async function deleteExpiredWindows({ database, clock }: AppContext): Promise<void> {
+  await database.deleteFrom('rateLimitWindows').where('expiresAt', '<=', clock.now()).execute();
+}
