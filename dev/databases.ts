@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+
+import pg from 'pg';
+
+// On Linux, TCP connections need a password while the Unix socket trusts the current user.
+const LOCAL_HOST = process.platform === 'linux' ? '/var/run/postgresql' : 'localhost';
+const LOCAL_SERVER_URL = `postgresql://${encodeURIComponent(userInfo().username)}@${encodeURIComponent(LOCAL_HOST)}/postgres`;
+const SERVER_URL = process.env.DATABASE_URL || LOCAL_SERVER_URL;
+
+export class DatabaseSetupError extends Error {}
+
+async function runServerQuery(text: string, values?: string[]): Promise<pg.QueryResult> {
+  const client = new pg.Client(SERVER_URL);
+  try {
+    await client.connect();
+    return await client.query(text, values);
+  } catch (cause) {
+    throw new DatabaseSetupError(
+      `Cannot create a database on PostgreSQL (${String(cause)}).\n` +
+        'Start PostgreSQL and give your user a role with CREATEDB, or set DATABASE_URL, such as ' +
+        'postgresql://user:password@localhost:5432/luumo',
+      { cause },
+    );
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates the database unless it exists, and returns its URL. */
+export async function ensureDatabase(name: string): Promise<string> {
+  const { rowCount } = await runServerQuery('SELECT FROM pg_database WHERE datname = $1', [name]);
+  if (rowCount === 0) await runServerQuery(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+  const url = new URL(SERVER_URL);
+  url.pathname = name;
+  return url.href;
+}
+
+export interface TemporaryDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const name = `luumo_temporary_${randomBytes(6).toString('hex')}`;
+  return {
+    url: await ensureDatabase(name),
+    async drop() {
+      await runServerQuery(`DROP DATABASE ${name}`);
+    },
+  };
+}

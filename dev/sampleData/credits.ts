@@ -1,0 +1,3 @@
+import type { SampleData } from './sampleData';
+
+export async function buySampleCredits(_sampleData: SampleData): Promise<void> {}
