@@ -1,0 +1,3 @@
+export function PhoneVerificationPrompt(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SuspensionCallout(): null {
+  return null;
+}

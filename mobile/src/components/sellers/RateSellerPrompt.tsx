@@ -1,0 +1,3 @@
+export function RateSellerPrompt(_props: { conversationId: string }): null {
+  return null;
+}

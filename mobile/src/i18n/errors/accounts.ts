@@ -1,0 +1,27 @@
+import type { ACCOUNT_ERRORS } from '@luumo/contract/errors/accounts';
+
+import type { MessageTable } from '../messageTable';
+
+export const accountErrors: MessageTable<keyof typeof ACCOUNT_ERRORS> = {
+  email_invalid: {
+    fr: 'Saisissez une adresse e-mail complète.',
+    en: 'Enter a complete email address.',
+  },
+  code_format: { fr: 'Le code comporte six chiffres.', en: 'The code has six digits.' },
+  code_invalid: {
+    fr: 'Ce code est incorrect, expiré ou déjà utilisé.',
+    en: 'This code is wrong, expired or already used.',
+  },
+  code_attempts_exhausted: {
+    fr: 'Cinq essais incorrects. Demandez un nouveau code.',
+    en: 'Five wrong tries. Ask for a new code.',
+  },
+  code_delivery_failed: {
+    fr: 'Le code n’a pas pu être envoyé. Réessayez dans un instant.',
+    en: 'We could not send the code. Try again in a moment.',
+  },
+  name_length: {
+    fr: 'Le nom doit compter de 2 à 60 caractères.',
+    en: 'The name must have 2 to 60 characters.',
+  },
+};

@@ -1,0 +1,34 @@
+import type { MessageTable } from '../messageTable';
+
+export const auth = {
+  signIn: { fr: 'Se connecter', en: 'Sign in' },
+  required: { fr: 'Connectez-vous pour continuer', en: 'Sign in to continue' },
+  title: { fr: 'Bienvenue au marché', en: 'Welcome to the market' },
+  intro: {
+    fr: 'Pas de mot de passe : nous vous envoyons un code par e-mail.',
+    en: 'No password needed: we email you a code.',
+  },
+  email: { fr: 'Adresse e-mail', en: 'Email address' },
+  sendCode: { fr: 'Recevoir un code', en: 'Send me a code' },
+  codeTitle: { fr: 'Saisissez votre code', en: 'Enter your code' },
+  codeSent: {
+    fr: 'Code envoyé à {{recipient}}. Il est valable 10 minutes.',
+    en: 'We sent a code to {{recipient}}. It is valid for 10 minutes.',
+  },
+  code: { fr: 'Code à six chiffres', en: 'Six-digit code' },
+  resendCode: { fr: 'Renvoyer un code', en: 'Send another code' },
+  codeResent: { fr: 'Un nouveau code est en route.', en: 'A new code is on its way.' },
+  changeEmail: { fr: 'Changer d’adresse', en: 'Use another address' },
+  detailsTitle: { fr: 'Faisons connaissance', en: 'Tell us who you are' },
+  detailsIntro: {
+    fr: 'Votre nom apparaît sur vos annonces et vos messages.',
+    en: 'Your name appears on your listings and messages.',
+  },
+  name: { fr: 'Votre nom', en: 'Your name' },
+  acceptance: {
+    fr: 'En continuant, vous acceptez nos conditions d’utilisation et notre politique de confidentialité.',
+    en: 'By continuing, you accept our terms of use and privacy notice.',
+  },
+  terms: { fr: 'Conditions', en: 'Terms' },
+  privacy: { fr: 'Confidentialité', en: 'Privacy' },
+} satisfies MessageTable;

@@ -1,0 +1,3 @@
+import type { MessageTable } from '../messageTable';
+
+export const banners = {} satisfies MessageTable;

@@ -1,0 +1,3 @@
+export function BannersTab(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CreditsTab(): null {
+  return null;
+}

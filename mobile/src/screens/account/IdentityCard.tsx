@@ -1,0 +1,3 @@
+export function IdentityCard(): null {
+  return null;
+}

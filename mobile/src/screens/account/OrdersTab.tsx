@@ -1,0 +1,3 @@
+export function OrdersTab(): null {
+  return null;
+}

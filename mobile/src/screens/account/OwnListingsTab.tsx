@@ -1,0 +1,3 @@
+export function OwnListingsTab(_props: { group: 'active' | 'inactive' }): null {
+  return null;
+}

@@ -1,0 +1,9 @@
+import { Platform } from 'react-native';
+
+/** The web build defaults to the server that serves it. A phone build needs the address. */
+export function getApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (apiUrl) return apiUrl.replace(/\/+$/, '');
+  if (Platform.OS === 'web') return location.origin;
+  throw new Error('EXPO_PUBLIC_API_URL must be set when building for Android or iOS');
+}
