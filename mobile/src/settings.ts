@@ -7,3 +7,6 @@ export function getApiUrl(): string {
   if (Platform.OS === 'web') return location.origin;
   throw new Error('EXPO_PUBLIC_API_URL must be set when building for Android or iOS');
 }
+
+/** App stores may require their own billing for boosts, so a build can leave top-ups out. */
+export const IS_TOP_UP_ENABLED = process.env.EXPO_PUBLIC_TOP_UP !== 'off';
