@@ -1,7 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
 
+import englishTexts from './locales/en.json';
+
 const APPLICATION_ID = 'cm.luumo.app';
 const BRAND_COLOR = '#2E7D32';
+
+const { EXPO_PUBLIC_API_URL, GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE } = process.env;
+// The server's domain is the passkeys' relying party and the host of shared links.
+const serverHosts = EXPO_PUBLIC_API_URL ? [new URL(EXPO_PUBLIC_API_URL).hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Luumo',
@@ -12,25 +18,62 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: { en: './locales/en.json', fr: './locales/fr.json' },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: GOOGLE_SERVICES_FILE,
+    // A cloud backup would copy cached chats off the phone.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    intentFilters: serverHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/l/' },
+    })),
   },
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    associatedDomains: serverHosts.flatMap((host) => [
+      `applinks:${host}`,
+      `webcredentials:${host}`,
+    ]),
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND_COLOR },
+  extra: { hasAndroidMapKey: Boolean(GOOGLE_MAPS_API_KEY) },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['fr', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: BRAND_COLOR },
     ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: englishTexts.ios.NSCameraUsageDescription,
+        photosPermission: englishTexts.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: englishTexts.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
   ],
 };
 
