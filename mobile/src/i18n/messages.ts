@@ -16,6 +16,7 @@ import { boost } from './messages/boost';
 import { chat } from './messages/chat';
 import { common } from './messages/common';
 import { credits } from './messages/credits';
+import { legal } from './messages/legal';
 import { listing } from './messages/listing';
 import { moderation } from './messages/moderation';
 import { notices } from './messages/notices';
@@ -50,6 +51,7 @@ export const MESSAGES = {
   common,
   credits,
   errors,
+  legal,
   listing,
   moderation,
   notices,

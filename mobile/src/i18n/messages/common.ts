@@ -41,6 +41,11 @@ export const common = {
     fr: 'Le lien est incorrect, ou ce contenu a été retiré.',
     en: 'The link is wrong, or this has been removed.',
   },
+  crashTitle: { fr: 'Luumo a rencontré un problème', en: 'Luumo ran into a problem' },
+  crashBody: {
+    fr: 'Vos brouillons, vos messages et vos crédits sont conservés.',
+    en: 'Your drafts, messages and credits are safe.',
+  },
   goHome: { fr: 'Retour à l’accueil', en: 'Go to Home' },
   ageNow: { fr: 'à l’instant', en: 'just now' },
   ageMinutes: { fr: '{{minutes}} min', en: '{{minutes}} min' },
