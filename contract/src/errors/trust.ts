@@ -1,3 +1,15 @@
 export const TRUST_ERRORS = {
   business_profile_exists: [409, 'The account already has a business profile.'],
+  business_profile_required: [400, 'The profile must be a business profile.'],
+  business_type_required: [400, 'businessType must be cooperative, agro_business or trader.'],
+  partner_application_closed: [409, 'The profile has no pending partner application.'],
+  partner_unavailable: [400, 'The profile is not an active partner.'],
+  partner_own_listing: [400, 'A partner cannot recommend a listing of its own account.'],
+  partner_link_exists: [409, 'The listing has a pending or accepted link to this partner.'],
+  partner_link_state_conflict: [409, 'The status of the link does not allow this change.'],
+  partner_request_expired: [409, 'The request was not answered within 7 days.'],
+  listing_required: [400, 'listingId must be an active listing of this profile.'],
+  banner_image_required: [400, 'imageKey must be a storage key from POST /media.'],
+  banner_weeks_out_of_range: [400, 'weeks must be a whole number from 1 to 4.'],
+  banner_review_closed: [409, 'The banner is no longer awaiting review.'],
 } as const;
