@@ -5,7 +5,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Row } from '../../database/connection';
 
 /** The condition of every public list. Its literals match the predicates of the partial indexes. */
-export function isPubliclyListed(now: Timestamp): Expression<SqlBool> {
+export function isPubliclyListed(now: Timestamp | Expression<Timestamp>): Expression<SqlBool> {
   return sql`listings.status = 'active' AND NOT listings.owner_suspended AND listings.expires_at > ${now}`;
 }
 

@@ -1,0 +1,79 @@
+import { createHash } from 'node:crypto';
+
+import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
+import type pg from 'pg';
+
+import type { Database } from './connection';
+
+/** Stands for the value `name` in a query. `sqlType` is its PostgreSQL type, such as `uuid`. */
+export type BindParameter<Values> = <Name extends keyof Values>(
+  name: Name,
+  sqlType: string,
+) => RawBuilder<Values[Name]>;
+
+export type PreparedQuery<Values, ResultRow> = (
+  context: { database: Database; pool: pg.Pool },
+  values: Values,
+) => Promise<ResultRow[]>;
+
+interface PrepareOptions {
+  /** Set to false when the best plan depends on the values. The SQL is still compiled once. */
+  reusePlan?: boolean;
+}
+
+class Placeholder {
+  constructor(readonly name: PropertyKey) {}
+}
+
+function convertToCamelCase(name: string): string {
+  return name.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
+}
+
+/** Renames the keys inside a JSON column, as CamelCasePlugin does. */
+function convertNestedKeys(value: unknown): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map(convertNestedKeys);
+  return Object.fromEntries(
+    Object.entries(value).map(([key, item]) => [convertToCamelCase(key), convertNestedKeys(item)]),
+  );
+}
+
+/**
+ * Defines a frequent read, which Kysely compiles once per process and PostgreSQL plans once per
+ * connection. It runs on the pool, so it must not be called inside a transaction.
+ */
+export function prepareQuery<Values, ResultRow>(
+  buildQuery: (database: Database, bind: BindParameter<Values>) => Compilable<ResultRow>,
+  { reusePlan = true }: PrepareOptions = {},
+): PreparedQuery<Values, ResultRow> {
+  // The subquery hides the value from the planner. Otherwise PostgreSQL keeps planning each call
+  // whenever the actual values give a lower estimate than its generic plan.
+  const bind: BindParameter<Values> = (name, sqlType) => {
+    const parameter = sql<never>`${new Placeholder(name)}::${sql.raw(sqlType)}`;
+    return reusePlan ? sql`(SELECT ${parameter})` : parameter;
+  };
+  let query: CompiledQuery | undefined;
+  let statementName: string | undefined;
+  let columnNames: string[] | undefined;
+
+  return async ({ database, pool }, values) => {
+    query ??= buildQuery(database, bind).compile();
+    statementName ??= createHash('sha256').update(query.sql).digest('base64url');
+    const { rows, fields } = await pool.query<unknown[]>({
+      name: reusePlan ? statementName : undefined,
+      text: query.sql,
+      values: query.parameters.map((parameter) =>
+        parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
+      ),
+      rowMode: 'array',
+    });
+    const names = (columnNames ??= fields.map(({ name }) => convertToCamelCase(name)));
+    return rows.map((columns) => {
+      const row: Record<string, unknown> = {};
+      names.forEach((name, index) => {
+        row[name] = convertNestedKeys(columns[index]);
+      });
+      return row as ResultRow;
+    });
+  };
+}
