@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Timestamp } from '@luumo/contract/common';
+import type { Insertable } from 'kysely';
+
+import type { AppContext } from '../../context';
+import { acquireAdvisoryLock } from '../../database/advisoryLock';
+import type { Transaction } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+import { AppError } from '../../errors';
+import { lockUser } from '../accounts/users';
+
+/** The part of the context that the admin command also has. */
+export type StaffContext = Pick<AppContext, 'database' | 'clock'>;
+
+type NewStaffAction = Omit<Insertable<Tables['staffActions']>, 'createdAt' | 'undoneAt'>;
+
+export async function logStaffAction(
+  transaction: Transaction,
+  action: NewStaffAction,
+  now: Timestamp,
+): Promise<void> {
+  await transaction
+    .insertInto('staffActions')
+    .values({ ...action, createdAt: now })
+    .execute();
+}
+
+/**
+ * Runs `applyAction` and logs it in one transaction, which holds the affected user's lock.
+ * A repeat with the same `id` changes nothing.
+ */
+export async function runStaffAction(
+  { database, clock }: StaffContext,
+  { id = randomUUID(), ...action }: NewStaffAction,
+  applyAction?: (transaction: Transaction, now: Timestamp) => Promise<unknown>,
+): Promise<void> {
+  if (action.moderatorId === action.affectedUserId) throw new AppError('own_case');
+  await database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, action.affectedUserId);
+    await acquireAdvisoryLock(transaction, id);
+    const existing = await transaction
+      .selectFrom('staffActions')
+      .select(['moderatorId', 'kind', 'targetId'])
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (existing) {
+      const isRepeat =
+        existing.moderatorId === action.moderatorId &&
+        existing.kind === action.kind &&
+        existing.targetId === action.targetId;
+      if (!isRepeat) throw new AppError('id_conflict');
+      return;
+    }
+
+    const now = clock.now();
+    await applyAction?.(transaction, now);
+    await logStaffAction(transaction, { id, ...action }, now);
+  });
+}
