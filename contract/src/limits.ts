@@ -16,6 +16,8 @@ export const RATE_LIMITS = {
   limit_codes_per_day: { maxCount: 10, windowSeconds: DAY },
   limit_codes_per_ip: { maxCount: 600, windowSeconds: HOUR },
   limit_sms_budget: { maxCount: 1000, windowSeconds: DAY },
+  limit_sms_per_account: { maxCount: 10, windowSeconds: DAY },
+  limit_passkey_challenges: { maxCount: 600, windowSeconds: HOUR },
   limit_uploads: { maxCount: 500, windowSeconds: DAY },
   limit_listings: { maxCount: 50, windowSeconds: DAY },
   limit_messages: { maxCount: 60, windowSeconds: MINUTE },

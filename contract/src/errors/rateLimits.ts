@@ -3,6 +3,8 @@ export const RATE_LIMIT_ERRORS = {
   limit_codes_per_day: [429, 'Limit reached: 10 codes a day per address or number.'],
   limit_codes_per_ip: [429, 'Limit reached: 600 codes an hour per IP address.'],
   limit_sms_budget: [429, 'Limit reached: the daily SMS budget of the service.'],
+  limit_sms_per_account: [429, 'Limit reached: 10 SMS codes a day per account.'],
+  limit_passkey_challenges: [429, 'Limit reached: 600 passkey attempts an hour per IP address.'],
   limit_uploads: [429, 'Limit reached: 500 uploads a day per account.'],
   limit_listings: [429, 'Limit reached: 50 new listings a day per account.'],
   limit_messages: [429, 'Limit reached: 60 messages a minute per account.'],

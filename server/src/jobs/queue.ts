@@ -6,6 +6,7 @@ import type { Database } from '../database/connection';
 export interface JobPayloads {
   delete_upload_files: { storageKey: string };
   deliver_notice: { noticeId: string };
+  retry_push: { noticeId: string; sessionId: string; failureCount: number };
   check_order: { orderId: string };
   match_saved_searches: { listingId: string };
   notify_price_drop: { listingId: string; previousPriceXaf: number };

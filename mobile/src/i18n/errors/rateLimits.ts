@@ -19,6 +19,14 @@ export const rateLimitErrors: MessageTable<RateLimitName> = {
     fr: 'Nous ne pouvons plus envoyer de SMS aujourd’hui. Réessayez demain.',
     en: 'We cannot send any more SMS today. Try again tomorrow.',
   },
+  limit_sms_per_account: {
+    fr: 'Limite de 10 codes par SMS et par jour atteinte. Réessayez demain.',
+    en: 'You have reached the limit of 10 SMS codes a day. Try again tomorrow.',
+  },
+  limit_passkey_challenges: {
+    fr: 'Trop d’essais depuis votre réseau. Connectez-vous avec un code.',
+    en: 'Too many tries came from your network. Sign in with a code instead.',
+  },
   limit_uploads: {
     fr: 'Limite de 500 photos par jour atteinte. Réessayez demain.',
     en: 'You have reached the limit of 500 photos a day. Try again tomorrow.',
