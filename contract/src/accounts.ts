@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, LANGUAGES, timestampSchema } from './common';
+import { noticeTopicSchema } from './notices';
 import { regionSchema } from './regions';
 import { singleLineTextSchema } from './text';
 
@@ -39,6 +40,7 @@ export const userSchema = z.object({
   role: z.enum(['user', 'moderator']),
   language: languageSettingSchema,
   status: z.enum(['active', 'suspended', 'deleted']),
+  mutedTopics: z.array(noticeTopicSchema).describe('Topics whose notices are not pushed'),
   termsAcceptedAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
   profiles: z.array(profileSchema),
@@ -52,6 +54,7 @@ export const userUpdateSchema = personalDetailsSchema
   .extend({
     language: languageSettingSchema,
     whatsappOptIn: z.boolean(),
+    mutedTopics: z.array(noticeTopicSchema).overwrite((topics) => [...new Set(topics)]),
     activeProfileId: idSchema,
     acceptTerms: z.literal(true),
   })

@@ -13,6 +13,7 @@ CREATE TABLE users (
   role text NOT NULL DEFAULT 'user' CHECK (role IN ('user', 'moderator')),
   language text NOT NULL DEFAULT 'system' CHECK (language IN ('system', 'fr', 'en')),
   device_language text NOT NULL CHECK (device_language IN ('fr', 'en')),
+  muted_topics text[] NOT NULL DEFAULT '{}',
   status text NOT NULL CHECK (status IN ('active', 'suspended', 'deleted')),
   terms_accepted_at timestamptz,
   created_at timestamptz NOT NULL

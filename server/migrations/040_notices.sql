@@ -14,3 +14,14 @@ CREATE TABLE notices (
 );
 CREATE INDEX ON notices (user_id, created_at DESC, id DESC);
 CREATE INDEX ON notices (quoted_user_id) WHERE quoted_user_id IS NOT NULL;
+CREATE INDEX ON notices (user_id) WHERE read_at IS NULL;
+-- A conversation has one notice per participant, which each new message refreshes.
+CREATE UNIQUE INDEX ON notices (user_id, subject_id) WHERE kind = 'new_message';
+
+-- A token ends with its session, so a signed-out phone gets no push.
+CREATE TABLE push_tokens (
+  session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
+  token text NOT NULL UNIQUE,
+  platform text NOT NULL CHECK (platform IN ('android', 'ios')),
+  device_language text NOT NULL CHECK (device_language IN ('fr', 'en'))
+);

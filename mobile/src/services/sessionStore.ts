@@ -8,7 +8,13 @@ import { tokenStorage } from './tokenStorage';
 const TOKEN_KEY = 'luumo.token';
 const USER_KEY = 'luumo.user';
 
-export const sessionStore = createStore<{ session: Session | null }>(() => ({ session: null }));
+interface SessionState {
+  session: Session | null;
+  /** True from the server's rejection of the token until the next sign-in. */
+  isExpired: boolean;
+}
+
+export const sessionStore = createStore<SessionState>(() => ({ session: null, isExpired: false }));
 
 /** The user is stored beside the token, so that the app opens signed in while offline. */
 export async function restoreSession(): Promise<void> {
@@ -22,7 +28,7 @@ export async function restoreSession(): Promise<void> {
 export async function saveSession(session: Session): Promise<void> {
   await tokenStorage.setItem(TOKEN_KEY, session.token);
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(session.user));
-  sessionStore.setState({ session });
+  sessionStore.setState({ session, isExpired: false });
 }
 
 export async function saveSessionUser(user: User): Promise<void> {
@@ -36,6 +42,13 @@ export async function clearSession(): Promise<void> {
   sessionStore.setState({ session: null });
   await AsyncStorage.removeItem(USER_KEY);
   await tokenStorage.removeItem(TOKEN_KEY);
+}
+
+/** Clears a session that the server rejected, which returns the user to Sign in. */
+export async function expireSession(): Promise<void> {
+  if (!sessionStore.getState().session) return;
+  await clearSession();
+  sessionStore.setState({ isExpired: true });
 }
 
 /** Calls `listener` after a sign-out, a 401 or an account deletion. */

@@ -1,9 +1,9 @@
-export interface PushMessage {
-  token: string;
-  platform: 'android' | 'ios';
+import type { PushData, PushDevice } from '@luumo/contract/notices';
+
+export interface PushMessage extends PushDevice {
   title: string;
   body: string;
-  data: Record<string, string>;
+  data: PushData;
 }
 
 export interface PushGateway {

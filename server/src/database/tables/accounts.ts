@@ -1,5 +1,7 @@
 import type { BusinessType, LanguageSetting, Profile, User } from '@luumo/contract/accounts';
 import type { Language, Timestamp } from '@luumo/contract/common';
+import type { NoticeTopic } from '@luumo/contract/notices';
+import type { Passkey } from '@luumo/contract/passkeys';
 import type { Region } from '@luumo/contract/regions';
 import type { Generated } from 'kysely';
 
@@ -12,6 +14,7 @@ export interface AccountTables {
     role: Generated<User['role']>;
     language: Generated<LanguageSetting>;
     deviceLanguage: Language;
+    mutedTopics: Generated<NoticeTopic[]>;
     status: User['status'];
     termsAcceptedAt: Timestamp | null;
     createdAt: Timestamp;
@@ -42,6 +45,17 @@ export interface AccountTables {
     failedAttempts: Generated<number>;
     expiresAt: Timestamp;
   };
+  passkeys: {
+    id: Generated<string>;
+    userId: string;
+    credentialId: string;
+    publicKey: Buffer;
+    signatureCount: number;
+    platform: Passkey['platform'];
+    createdAt: Timestamp;
+    lastUsedAt: Timestamp | null;
+  };
+  passkeyChallenges: { challengeHash: string; sessionId: string | null; expiresAt: Timestamp };
   suspendedAddresses: { emailHash: string; expiresAt: Timestamp };
   rateLimitWindows: { keyHash: string; hitCount: number; expiresAt: Timestamp };
 }

@@ -1,5 +1,5 @@
-import type { Localized, Timestamp } from '@luumo/contract/common';
-import type { NoticeSubject, NoticeTopic } from '@luumo/contract/notices';
+import type { Language, Localized, Timestamp } from '@luumo/contract/common';
+import type { NoticeSubject, NoticeTopic, PushDevice } from '@luumo/contract/notices';
 import type { Generated } from 'kysely';
 
 export type NoticeText = Localized<{ title: string; body: string }>;
@@ -17,4 +17,5 @@ export interface NoticeTables {
     createdAt: Timestamp;
     readAt: Timestamp | null;
   };
+  pushTokens: PushDevice & { sessionId: string; deviceLanguage: Language };
 }

@@ -3,6 +3,8 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Session } from '@luumo/contract/auth';
 
 import type { AppContext } from '../../context';
+import type { Transaction } from '../../database/connection';
+import { AppError } from '../../errors';
 import { getSessionRoom } from '../../realtime/rooms';
 import { addDuration } from '../../time';
 import type { Viewer } from '../../viewer';
@@ -40,6 +42,30 @@ export function findViewer(
     .where('expiresAt', '>', clock.now())
     .where('users.status', '<>', 'deleted')
     .executeTakeFirst();
+}
+
+/** Serialises the writes that refer to a session, and orders them with its revocation. */
+export async function lockSession(transaction: Transaction, sessionId: string): Promise<void> {
+  await transaction
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new AppError('unauthenticated'));
+}
+
+export async function listOtherSessionIds(
+  { database, clock }: AppContext,
+  { userId, sessionId }: Viewer,
+): Promise<string[]> {
+  const sessions = await database
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('id', '<>', sessionId)
+    .where('expiresAt', '>', clock.now())
+    .execute();
+  return sessions.map(({ id }) => id);
 }
 
 export async function revokeSessions(

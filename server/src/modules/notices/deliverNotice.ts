@@ -1,14 +1,103 @@
-import type { AppContext } from '../../context';
-import { getUserRoom } from '../../realtime/rooms';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-export async function deliverNotice(
-  { database, io }: AppContext,
-  { noticeId }: { noticeId: string },
-): Promise<void> {
-  const notice = await database
+import type { PushMessage } from '../../adapters/push/pushGateway';
+import type { AppContext } from '../../context';
+import type { Row } from '../../database/connection';
+import { enqueueJob, type JobPayloads } from '../../jobs/queue';
+import { getUserRoom } from '../../realtime/rooms';
+import { resolveLanguage } from '../accounts/language';
+
+/** A push that still fails after the last delay is dropped; the notice stays in the list. */
+const RETRY_DELAYS_SECONDS = [5, 30, 300, 1800];
+
+type Device = Row<'pushTokens'>;
+
+interface Delivery extends Row<'notices'>, Pick<Row<'users'>, 'language' | 'mutedTopics'> {
+  devices: Device[];
+}
+
+function findDelivery(
+  { database, clock }: AppContext,
+  noticeId: string,
+): Promise<Delivery | undefined> {
+  return database
     .selectFrom('notices')
-    .select('userId')
-    .where('id', '=', noticeId)
+    .innerJoin('users', 'users.id', 'notices.userId')
+    .selectAll('notices')
+    .select(['users.language', 'users.mutedTopics'])
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('sessions')
+          .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
+          .selectAll('pushTokens')
+          .whereRef('sessions.userId', '=', 'notices.userId')
+          .where('sessions.expiresAt', '>', clock.now()),
+      ).as('devices'),
+    )
+    .where('notices.id', '=', noticeId)
     .executeTakeFirst();
-  if (notice) io.to(getUserRoom(notice.userId)).emit('notice:new');
+}
+
+function buildPushMessage(delivery: Delivery, device: Device): PushMessage {
+  return {
+    token: device.token,
+    platform: device.platform,
+    ...delivery.text[resolveLanguage(delivery.language, device.deviceLanguage)],
+    data: {
+      noticeId: delivery.id,
+      noticeTopic: delivery.topic,
+      subjectType: delivery.subjectType,
+      subjectId: delivery.subjectId ?? undefined,
+    },
+  };
+}
+
+/** A failure schedules a retry for this device alone, so that no other device gets a duplicate. */
+async function pushToDevice(
+  { pushGateway, database, logger }: AppContext,
+  delivery: Delivery,
+  device: Device,
+  failureCount: number,
+): Promise<void> {
+  if (!pushGateway || delivery.readAt || delivery.mutedTopics.includes(delivery.topic)) return;
+  try {
+    const result = await pushGateway.sendPush(buildPushMessage(delivery, device));
+    if (result === 'token_invalid') {
+      await database.deleteFrom('pushTokens').where('token', '=', device.token).execute();
+    }
+  } catch (error) {
+    const retry = {
+      noticeId: delivery.id,
+      sessionId: device.sessionId,
+      failureCount: failureCount + 1,
+    };
+    logger.warn({ err: error, ...retry }, 'Push failed');
+    const delaySeconds = RETRY_DELAYS_SECONDS[failureCount];
+    if (delaySeconds) await enqueueJob(database, 'retry_push', retry, { delaySeconds });
+  }
+}
+
+/** Pushes even to a user with an open socket, which may belong to a backgrounded app. */
+export async function deliverNotice(
+  context: AppContext,
+  { noticeId }: JobPayloads['deliver_notice'],
+): Promise<void> {
+  const delivery = await findDelivery(context, noticeId);
+  if (!delivery) return;
+  context.io.to(getUserRoom(delivery.userId)).emit('notice:new', {
+    id: delivery.id,
+    topic: delivery.topic,
+    subject: { type: delivery.subjectType, id: delivery.subjectId },
+  });
+  await Promise.all(delivery.devices.map((device) => pushToDevice(context, delivery, device, 0)));
+}
+
+export async function retryPush(
+  context: AppContext,
+  { noticeId, sessionId, failureCount }: JobPayloads['retry_push'],
+): Promise<void> {
+  const delivery = await findDelivery(context, noticeId);
+  const device = delivery?.devices.find((candidate) => candidate.sessionId === sessionId);
+  if (delivery && device) await pushToDevice(context, delivery, device, failureCount);
 }

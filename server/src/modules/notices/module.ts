@@ -1,4 +1,8 @@
 import type { ServerModule } from '../../serverModule';
-import { deliverNotice } from './deliverNotice';
+import { deliverNotice, retryPush } from './deliverNotice';
+import { registerNoticeRoutes } from './routes';
 
-export const noticesModule: ServerModule = { jobs: { deliver_notice: deliverNotice } };
+export const noticesModule: ServerModule = {
+  registerRoutes: registerNoticeRoutes,
+  jobs: { deliver_notice: deliverNotice, retry_push: retryPush },
+};

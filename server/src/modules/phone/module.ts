@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../serverModule';
+import { registerPhoneRoutes } from './routes';
 
-export const phoneModule: ServerModule = {};
+export const phoneModule: ServerModule = { registerRoutes: registerPhoneRoutes };

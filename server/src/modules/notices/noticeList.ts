@@ -1,0 +1,55 @@
+import type { Language, Page } from '@luumo/contract/common';
+import type { Notice, UnreadNoticeCount } from '@luumo/contract/notices';
+
+import type { AppContext } from '../../context';
+import type { Database } from '../../database/connection';
+import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { resolveLanguage } from '../accounts/language';
+
+export async function listNotices(
+  database: Database,
+  userId: string,
+  requestLanguage: Language,
+  cursor: string | undefined,
+): Promise<Page<Notice>> {
+  const rows = await database
+    .selectFrom('notices')
+    .innerJoin('users', 'users.id', 'notices.userId')
+    .selectAll('notices')
+    .select('users.language')
+    .where('notices.userId', '=', userId)
+    .where(isOlderThanCursor('notices.createdAt', 'notices.id', cursor))
+    .orderBy('notices.createdAt', 'desc')
+    .orderBy('notices.id', 'desc')
+    .limit(PAGE_ROW_LIMIT)
+    .execute();
+  const notices = rows.map(({ text, language, subjectType, subjectId, ...columns }) => ({
+    ...columns,
+    ...text[resolveLanguage(language, requestLanguage)],
+    subject: { type: subjectType, id: subjectId },
+  }));
+  return buildPage(notices, ({ createdAt, id }) => [createdAt, id]);
+}
+
+export function countUnreadNotices(database: Database, userId: string): Promise<UnreadNoticeCount> {
+  return database
+    .selectFrom('notices')
+    .select((eb) => eb.fn.countAll<number>().as('unreadCount'))
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null)
+    .executeTakeFirstOrThrow();
+}
+
+/** Without `noticeId`, marks all of the user's notices. */
+export async function markNoticesRead(
+  { database, clock }: AppContext,
+  userId: string,
+  noticeId?: string,
+): Promise<void> {
+  await database
+    .updateTable('notices')
+    .set({ readAt: clock.now() })
+    .where((eb) => eb.and({ userId, id: noticeId }))
+    .where('readAt', 'is', null)
+    .execute();
+}
