@@ -15,7 +15,7 @@ export const passkeySchema = z.object({
 export type Passkey = z.infer<typeof passkeySchema>;
 
 /** The app passes the options to the authenticator unread. */
-export const passkeyOptionsSchema = z
+export const passkeyOptionsSchema: z.ZodType<{ challenge: string }> = z
   .looseObject({ challenge: z.string() })
   .describe('WebAuthn creation or request options, in their JSON form');
 

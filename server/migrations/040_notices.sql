@@ -22,6 +22,5 @@ CREATE UNIQUE INDEX ON notices (user_id, subject_id) WHERE kind = 'new_message';
 CREATE TABLE push_tokens (
   session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
   token text NOT NULL UNIQUE,
-  platform text NOT NULL CHECK (platform IN ('android', 'ios')),
-  device_language text NOT NULL CHECK (device_language IN ('fr', 'en'))
+  platform text NOT NULL CHECK (platform IN ('android', 'ios'))
 );

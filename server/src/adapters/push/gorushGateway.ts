@@ -1,28 +1,45 @@
+import { APPLICATION_ID } from '@luumo/contract/appConfig';
+import { ANDROID_CHANNEL_ID } from '@luumo/contract/notices';
 import { z } from 'zod';
 
 import { HttpStatusError } from '../httpStatusError';
-import type { PushGateway } from './pushGateway';
+import type { PushGateway, PushMessage } from './pushGateway';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 5000;
 const INVALID_TOKEN_PATTERN =
-  /unregistered|notregistered|baddevicetoken|not a valid fcm|entity was not found/i;
+  /unregistered|notregistered|baddevicetoken|expiredtoken|not a valid fcm|entity was not found/i;
 
+// Gorush responds with 200 even when the push failed; `logs` then holds the failure.
 const responseSchema = z.object({ logs: z.array(z.object({ error: z.string() })).nullish() });
+
+class PushDeliveryError extends Error {}
+
+/** `collapse_id` and `tag` make a push replace the previous one of the same notice on the phone. */
+function buildPlatformFields({ platform, data }: PushMessage): Record<string, unknown> {
+  if (platform === 'android') {
+    const notification = { channel_id: ANDROID_CHANNEL_ID, tag: data.noticeId };
+    return { platform: 2, android: { priority: 'high', notification }, data };
+  }
+  return {
+    platform: 1,
+    topic: APPLICATION_ID,
+    priority: 'high',
+    sound: 'default',
+    collapse_id: data.noticeId,
+    // On iOS, expo-notifications reads custom data only from a top-level `body` object.
+    data: { body: data },
+  };
+}
 
 export function createGorushGateway(baseUrl: string): PushGateway {
   return {
-    async sendPush({ token, platform, title, body, data }) {
-      // On iOS, expo-notifications reads custom data only from a top-level `body` object.
-      const platformFields =
-        platform === 'ios'
-          ? { platform: 1, topic: 'cm.luumo.app', data: { body: data } }
-          : { platform: 2, data };
+    async sendPush(message) {
+      // One token a request, because the response masks the tokens that failed.
       const notification = {
-        tokens: [token],
-        title,
-        message: body,
-        priority: 'high',
-        ...platformFields,
+        tokens: [message.token],
+        title: message.title,
+        message: message.body,
+        ...buildPlatformFields(message),
       };
       const response = await fetch(`${baseUrl}/api/push`, {
         method: 'POST',
@@ -30,11 +47,14 @@ export function createGorushGateway(baseUrl: string): PushGateway {
         body: JSON.stringify({ notifications: [notification] }),
         signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       });
-      if (!response.ok) throw new HttpStatusError('Gorush', response.status);
-      const { logs } = responseSchema.parse(await response.json());
-      return logs?.some(({ error }) => INVALID_TOKEN_PATTERN.test(error))
-        ? 'token_invalid'
-        : 'accepted';
+      if (!response.ok) {
+        await response.body?.cancel();
+        throw new HttpStatusError('Gorush', response.status);
+      }
+      const failure = responseSchema.parse(await response.json()).logs?.[0];
+      if (!failure) return 'accepted';
+      if (INVALID_TOKEN_PATTERN.test(failure.error)) return 'token_invalid';
+      throw new PushDeliveryError(`Gorush failed to send the push: ${failure.error}`);
     },
   };
 }

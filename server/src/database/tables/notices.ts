@@ -1,4 +1,4 @@
-import type { Language, Localized, Timestamp } from '@luumo/contract/common';
+import type { Localized, Timestamp } from '@luumo/contract/common';
 import type { NoticeSubject, NoticeTopic, PushDevice } from '@luumo/contract/notices';
 import type { Generated } from 'kysely';
 
@@ -17,5 +17,5 @@ export interface NoticeTables {
     createdAt: Timestamp;
     readAt: Timestamp | null;
   };
-  pushTokens: PushDevice & { sessionId: string; deviceLanguage: Language };
+  pushTokens: PushDevice & { sessionId: string };
 }

@@ -49,13 +49,27 @@ export async function lockActiveUser(transaction: Transaction, userId: string): 
 export function updateUser(
   { database, clock }: AppContext,
   userId: string,
-  { displayName, region, language, whatsappOptIn, activeProfileId, acceptTerms }: UserUpdate,
+  {
+    displayName,
+    region,
+    language,
+    mutedTopics,
+    whatsappOptIn,
+    activeProfileId,
+    acceptTerms,
+  }: UserUpdate,
   deviceLanguage: Language,
 ): Promise<User> {
   return database.transaction().execute(async (transaction) => {
     await transaction
       .updateTable('users')
-      .set({ displayName, language, deviceLanguage, termsAcceptedAt: acceptTerms && clock.now() })
+      .set((eb) => ({
+        displayName,
+        language,
+        deviceLanguage,
+        mutedTopics,
+        termsAcceptedAt: acceptTerms && eb.fn.coalesce('termsAcceptedAt', eb.val(clock.now())),
+      }))
       .where('id', '=', userId)
       .execute();
 

@@ -8,7 +8,7 @@ import { AppError } from '../../errors';
 import { getSessionRoom } from '../../realtime/rooms';
 import { addDuration } from '../../time';
 import type { Viewer } from '../../viewer';
-import { getUser } from '../accounts/users';
+import { getUser, lockUser } from '../accounts/users';
 
 const SESSION_LIFETIME_DAYS = 180;
 
@@ -16,18 +16,18 @@ function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 
-export async function createSession(
-  { database, clock }: AppContext,
-  userId: string,
-): Promise<Session> {
+export function createSession({ database, clock }: AppContext, userId: string): Promise<Session> {
   const token = randomBytes(32).toString('base64url');
   const createdAt = clock.now();
   const expiresAt = addDuration(createdAt, { days: SESSION_LIFETIME_DAYS });
-  await database
-    .insertInto('sessions')
-    .values({ userId, tokenHash: hashToken(token), createdAt, expiresAt })
-    .execute();
-  return { token, user: await getUser(database, userId) };
+  return database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    await transaction
+      .insertInto('sessions')
+      .values({ userId, tokenHash: hashToken(token), createdAt, expiresAt })
+      .execute();
+    return { token, user: await getUser(transaction, userId) };
+  });
 }
 
 export function findViewer(
@@ -44,13 +44,17 @@ export function findViewer(
     .executeTakeFirst();
 }
 
-/** Serialises the writes that refer to a session, and orders them with its revocation. */
-export async function lockSession(transaction: Transaction, sessionId: string): Promise<void> {
+/** Takes the user's lock, and keeps the session from being revoked until the transaction ends. */
+export async function lockSession(
+  transaction: Transaction,
+  { userId, sessionId }: Viewer,
+): Promise<void> {
+  await lockUser(transaction, userId);
   await transaction
     .selectFrom('sessions')
     .select('id')
     .where('id', '=', sessionId)
-    .forNoKeyUpdate()
+    .forKeyShare()
     .executeTakeFirstOrThrow(() => new AppError('unauthenticated'));
 }
 

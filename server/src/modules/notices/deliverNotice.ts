@@ -11,8 +11,9 @@ import { resolveLanguage } from '../accounts/language';
 const RETRY_DELAYS_SECONDS = [5, 30, 300, 1800];
 
 type Device = Row<'pushTokens'>;
+type RecipientSettings = Pick<Row<'users'>, 'language' | 'deviceLanguage' | 'mutedTopics'>;
 
-interface Delivery extends Row<'notices'>, Pick<Row<'users'>, 'language' | 'mutedTopics'> {
+interface Delivery extends Row<'notices'>, RecipientSettings {
   devices: Device[];
 }
 
@@ -24,7 +25,7 @@ function findDelivery(
     .selectFrom('notices')
     .innerJoin('users', 'users.id', 'notices.userId')
     .selectAll('notices')
-    .select(['users.language', 'users.mutedTopics'])
+    .select(['users.language', 'users.deviceLanguage', 'users.mutedTopics'])
     .select((eb) =>
       jsonArrayFrom(
         eb
@@ -43,7 +44,7 @@ function buildPushMessage(delivery: Delivery, device: Device): PushMessage {
   return {
     token: device.token,
     platform: device.platform,
-    ...delivery.text[resolveLanguage(delivery.language, device.deviceLanguage)],
+    ...delivery.text[resolveLanguage(delivery.language, delivery.deviceLanguage)],
     data: {
       noticeId: delivery.id,
       noticeTopic: delivery.topic,

@@ -46,8 +46,7 @@ export function registerNoticeRoutes(server: HttpServer, context: AppContext): v
     config: { access: 'user' },
     schema: { body: pushDeviceSchema, response: { 200: okSchema } },
     handler: async (request) => {
-      const { sessionId } = getViewer(request);
-      await savePushToken(database, sessionId, request.body, getRequestLanguage(request));
+      await savePushToken(database, getViewer(request), request.body, getRequestLanguage(request));
       return { ok: true };
     },
   });
