@@ -1,7 +1,7 @@
 import { create as createAxios, isAxiosError } from 'axios';
 
 import { getCurrentLanguage } from './preferencesStore';
-import { clearSession, sessionStore } from './sessionStore';
+import { expireSession, sessionStore } from './sessionStore';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -34,7 +34,7 @@ httpClient.interceptors.response.use(undefined, async (error: unknown) => {
     error.status === 401 &&
     error.config?.headers.Authorization === getAuthorizationHeader()
   ) {
-    await clearSession();
+    await expireSession();
   }
   throw error;
 });

@@ -5,6 +5,9 @@ import type { Transaction } from '../../database/connection';
 import type { NoticeText } from '../../database/tables/notices';
 import { enqueueJob } from '../../jobs/queue';
 
+// PostgreSQL allows 65,535 parameters in a statement.
+const INSERT_BATCH_SIZE = 1000;
+
 export interface NewNotice {
   userId: string;
   topic: NoticeTopic;
@@ -17,15 +20,23 @@ export interface NewNotice {
   createdAt: Timestamp;
 }
 
-/** Adds a notice to the user's list. It is delivered once the transaction commits. */
-export async function createNotice(
-  transaction: Transaction,
-  { subject, ...columns }: NewNotice,
-): Promise<void> {
-  const { id } = await transaction
-    .insertInto('notices')
-    .values({ ...columns, subjectType: subject.type, subjectId: subject.id })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await enqueueJob(transaction, 'deliver_notice', { noticeId: id });
+/** Adds notices to their users' lists. They are delivered once the transaction commits. */
+export async function createNotices(transaction: Transaction, notices: NewNotice[]): Promise<void> {
+  const rows = notices.map(({ subject, ...columns }) => ({
+    ...columns,
+    subjectType: subject.type,
+    subjectId: subject.id,
+  }));
+  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+    const payloads = await transaction
+      .insertInto('notices')
+      .values(rows.slice(offset, offset + INSERT_BATCH_SIZE))
+      .returning('id as noticeId')
+      .execute();
+    for (const payload of payloads) await enqueueJob(transaction, 'deliver_notice', payload);
+  }
+}
+
+export function createNotice(transaction: Transaction, notice: NewNotice): Promise<void> {
+  return createNotices(transaction, [notice]);
 }
