@@ -12,3 +12,9 @@ export type ImageVariant = (typeof IMAGE_VARIANTS)[number];
 export function getMediaPath(storageKey: string, variant: ImageVariant): string {
   return `/media/${storageKey}/${variant}`;
 }
+
+/** Reads the brands in the leading `ftyp` box, so that the file's name plays no part. */
+export function isHeic(content: Uint8Array): boolean {
+  const header = String.fromCharCode(...content.subarray(4, 40));
+  return header.startsWith('ftyp') && /he[iv][cxms]/.test(header);
+}
