@@ -37,3 +37,15 @@ export async function enqueueJob<Name extends JobName>(
     )
   `.execute(database);
 }
+
+/** Enqueues one job for each payload, in a single statement. */
+export async function enqueueJobs<Name extends JobName>(
+  database: Database,
+  name: Name,
+  payloads: JobPayloads[Name][],
+): Promise<void> {
+  await sql`
+    SELECT count(graphile_worker.add_job(${name}, payload))
+    FROM json_array_elements(${JSON.stringify(payloads)}::json) AS payload
+  `.execute(database);
+}

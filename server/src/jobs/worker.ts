@@ -11,7 +11,8 @@ import type { Logger } from 'pino';
 import type { AppContext } from '../context';
 import type { ServerModule } from '../serverModule';
 
-const WORKER_CONCURRENCY = 4;
+// Most jobs wait on a gateway and hold no connection meanwhile.
+const WORKER_CONCURRENCY = 10;
 
 /** The library's messages quote the errors of failed jobs, so only the error itself is logged. */
 export function createWorkerLogger(logger: Logger): WorkerLogger {
