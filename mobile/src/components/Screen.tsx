@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { Column, FlexColumn } from './kit/Layout';
+import { Column, FlexColumn, Ground } from './kit/Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -12,10 +12,6 @@ interface ScreenProps extends ScreenHeaderProps {
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
-
-const Ground = styled(FlexColumn)`
-  background-color: ${({ theme }) => theme.colors.ground};
-`;
 
 const Content = styled(Column)`
   padding: ${({ theme }) => `${theme.space.sm}px ${theme.space.md}px ${theme.space.lg}px`};

@@ -7,6 +7,8 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
+import { queryClient } from './queryClient';
+
 type StoredQuery = DehydratedState['queries'][number];
 
 // Android cannot read a value over about 2 MB, and a character takes up to three bytes.
@@ -66,3 +68,8 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   // The default drops a query whose refetch failed, which is when its saved data matters most.
   dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
 };
+
+export async function clearQueryCache(): Promise<void> {
+  queryClient.clear();
+  await persistOptions.persister.removeClient();
+}

@@ -21,6 +21,10 @@ export const FlexColumn = styled(Column)`
   flex: 1;
 `;
 
+export const Ground = styled(FlexColumn)`
+  background-color: ${({ theme }) => theme.colors.ground};
+`;
+
 export const Row = styled(Column)<{ $wrap?: boolean }>`
   flex-direction: row;
   flex-wrap: ${({ $wrap }) => ($wrap ? 'wrap' : 'nowrap')};

@@ -4,17 +4,15 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 
-import { FlexColumn } from '../../components/kit/Layout';
+import { FlexColumn, Ground } from '../../components/kit/Layout';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useUserSync } from '../../hooks/account';
 import { useChatSync } from '../../hooks/chatSync';
+import { useCrashReports } from '../../hooks/crashReports';
 import { useIsKeyboardVisible } from '../../hooks/keyboard';
 import { useLanguageSync } from '../../hooks/language';
 import { useNoticeSync } from '../../hooks/noticeSync';
-
-const Ground = styled(FlexColumn)`
-  background-color: ${({ theme }) => theme.colors.ground};
-`;
+import { useInterruptedPickRecovery } from '../../hooks/photos';
 
 const SafeColumn = styled(FlexColumn)<{ $topInset: number; $bottomInset: number }>`
   align-self: center;
@@ -28,10 +26,12 @@ export function AppFrame(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  useCrashReports();
   useUserSync();
   useLanguageSync();
   useChatSync();
   useNoticeSync();
+  useInterruptedPickRecovery();
 
   return (
     <Ground>
