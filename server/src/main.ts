@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import closeWithGrace from 'close-with-grace';
 
 import { createAdapters } from './adapters/createAdapters';
@@ -6,9 +8,10 @@ import { createLogger } from './logger';
 import { readSettings, SettingsError } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
+const DEFAULT_WEB_DIRECTORY = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
 try {
-  const settings = readSettings();
+  const settings = { WEB_DIR: DEFAULT_WEB_DIRECTORY, ...readSettings() };
   const logger = createLogger(settings.LOG_LEVEL);
   const { server } = await buildApp(settings, createAdapters(settings), logger);
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {

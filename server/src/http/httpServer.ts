@@ -1,5 +1,6 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
@@ -70,6 +71,7 @@ export async function createHttpServer(
     exposedHeaders: ['retry-after'],
     maxAge: 7200,
   });
+  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(multipart, {
     limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 4, fieldSize: 100 },
   });
