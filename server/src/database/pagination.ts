@@ -31,13 +31,22 @@ export function buildPage<Item>(
 // PostgreSQL has no year 0, which ISO 8601 allows.
 const timestampKeySchema = z.tuple([z.iso.datetime().regex(/^[1-9]/), z.uuid()]);
 
-/** Keyset condition for a list ordered by a timestamp and then an id, both descending. */
-export function isOlderThanCursor(
+type KeysetCondition = (
   timestampColumn: string,
   idColumn: string,
   cursor: string | undefined,
-): Expression<SqlBool> {
-  if (!cursor) return sql.lit(true);
-  const [timestamp, id] = decodeCursor(cursor, timestampKeySchema);
-  return sql`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)}) < (${timestamp}, ${id})`;
+) => Expression<SqlBool>;
+
+function createKeysetCondition(operator: '<' | '>'): KeysetCondition {
+  return (timestampColumn, idColumn, cursor) => {
+    if (!cursor) return sql.lit(true);
+    const [timestamp, id] = decodeCursor(cursor, timestampKeySchema);
+    return sql`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)}) ${sql.raw(operator)} (${timestamp}, ${id})`;
+  };
 }
+
+/** For a list ordered by a timestamp and then an id, both descending. */
+export const isOlderThanCursor = createKeysetCondition('<');
+
+/** For a list ordered by a timestamp and then an id, both ascending. */
+export const isNewerThanCursor = createKeysetCondition('>');
