@@ -40,6 +40,22 @@
       strong {
         display: block;
       }
+      button {
+        min-height: 44px;
+        margin: 8px 8px 0 0;
+        padding: 0 20px;
+        border: 1.5px solid #2e7d32;
+        border-radius: 22px;
+        font: inherit;
+        color: #fff;
+        background: #2e7d32;
+        cursor: pointer;
+      }
+      button.failed {
+        border-color: #c62828;
+        color: #c62828;
+        background: none;
+      }
     </style>
   </head>
   <body>
@@ -48,6 +64,10 @@
       <section>
         <h2>Mail and SMS</h2>
         <ul id="inbox"></ul>
+      </section>
+      <section>
+        <h2>Payments</h2>
+        <ul id="payments"></ul>
       </section>
       <section>
         <h2>Pushes</h2>
@@ -70,6 +90,32 @@
         return item;
       }
 
+      function createAnswerButton(paymentId, label, result) {
+        const button = document.createElement('button');
+        button.textContent = label;
+        button.className = result;
+        button.addEventListener('click', async () => {
+          await fetch(`/payments/${paymentId}`, {
+            method: 'POST',
+            headers: { 'content-type': 'application/json' },
+            body: JSON.stringify({ result, callbacks: 1 }),
+          });
+          refreshLists();
+        });
+        return button;
+      }
+
+      function createPaymentItem({ id, operator, payerPhone, amountXaf, status }) {
+        const actions = document.createElement('div');
+        if (status === 'pending') {
+          actions.append(
+            createAnswerButton(id, 'Approve', 'succeeded'),
+            createAnswerButton(id, 'Decline', 'failed'),
+          );
+        }
+        return createItem(`${amountXaf} XAF · ${status}`, `${operator} · ${payerPhone}`, actions);
+      }
+
       // An unchanged list is not redrawn, so that a selected code stays selected.
       async function refreshList(name, renderItem) {
         const json = await (await fetch(`/${name}`)).text();
@@ -82,6 +128,7 @@
 
       function refreshLists() {
         refreshList('inbox', ({ to, text }) => createItem(to, text));
+        refreshList('payments', createPaymentItem);
         refreshList('pushes', ({ title, message }) => createItem(title, message));
         refreshList('accounts', ({ email, name, purpose }) =>
           createItem(email, `${name} · ${purpose}`),

@@ -1,9 +1,11 @@
+import type { Operator } from '@luumo/contract/orders';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 
 import type { Clock } from './adapters/clock';
 import type { Mailer } from './adapters/mail/mailer';
 import type { MediaStore } from './adapters/media/mediaStore';
+import type { PaymentGateway } from './adapters/payments/paymentGateway';
 import type { PushGateway } from './adapters/push/pushGateway';
 import type { SmsGateway } from './adapters/sms/smsGateway';
 import type { Database } from './database/connection';
@@ -17,6 +19,7 @@ export interface Adapters {
   mediaStore: MediaStore;
   smsGateway: SmsGateway | undefined;
   pushGateway: PushGateway | undefined;
+  paymentGateways: Record<Operator, PaymentGateway | undefined>;
 }
 
 export interface AppContext extends Adapters {

@@ -26,6 +26,8 @@ const settingsSchema = z.object({
     z.array(z.string().regex(/^([0-9a-f]{2}:){31}[0-9a-f]{2}$/i)),
   ),
   APPLE_TEAM_ID: textSchema.optional(),
+  SENTRY_DSN: z.url({ protocol: /^https?$/ }).optional(),
+  PAYMENT_TIMEOUT_MS: z.coerce.number().int().min(100).max(25_000).default(12_000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   sms: z
     .object({
@@ -37,6 +39,33 @@ const settingsSchema = z.object({
     })
     .optional(),
   push: z.object({ PUSH_URL: httpUrlSchema }).optional(),
+  mtn: z
+    .object({
+      MTN_URL: httpUrlSchema,
+      MTN_SUBSCRIPTION_KEY: textSchema,
+      MTN_API_USER: textSchema,
+      MTN_API_KEY: textSchema,
+      MTN_TARGET_ENVIRONMENT: textSchema.default('mtncameroon'),
+      MTN_CURRENCY: z.enum(['XAF', 'EUR']).default('XAF'),
+    })
+    .refine((mtn) => mtn.MTN_CURRENCY === 'XAF' || mtn.MTN_TARGET_ENVIRONMENT === 'sandbox', {
+      path: ['MTN_CURRENCY'],
+      error: 'Must be XAF unless MTN_TARGET_ENVIRONMENT is sandbox',
+    })
+    .optional(),
+  orange: z
+    .object({
+      ORANGE_TOKEN_URL: httpUrlSchema,
+      ORANGE_API_URL: httpUrlSchema,
+      ORANGE_BEARER_HEADER: textSchema.regex(/^[\w-]+$/).default('Authorization'),
+      ORANGE_CONSUMER_KEY: textSchema,
+      ORANGE_CONSUMER_SECRET: textSchema,
+      ORANGE_AUTH_TOKEN: textSchema,
+      ORANGE_MERCHANT_NUMBER: textSchema.regex(/^\d{9}$/, 'Must be nine digits, without 237'),
+      ORANGE_MERCHANT_PIN: textSchema,
+      ORANGE_SEND_PUSH: z.stringbool().default(false),
+    })
+    .optional(),
   s3: z
     .object({
       S3_BUCKET_URL: httpUrlSchema,
@@ -51,7 +80,7 @@ export type AppSettings = z.infer<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
 
 /** A group is enabled by any variable with its prefix, and must then be complete. */
-const OPTIONAL_GROUPS = ['sms', 'push', 's3'];
+const OPTIONAL_GROUPS = ['sms', 'push', 'mtn', 'orange', 's3'];
 
 export class SettingsError extends Error {}
 
@@ -81,4 +110,8 @@ export function readSettings(environment: Environment = process.env): AppSetting
 
 export function readDatabaseUrl(): string {
   return parseEnvironment(settingsSchema.pick({ DATABASE_URL: true }), process.env).DATABASE_URL;
+}
+
+export function readSecretKey(): string {
+  return parseEnvironment(settingsSchema.pick({ SECRET_KEY: true }), process.env).SECRET_KEY;
 }
