@@ -2,6 +2,7 @@ export const TRUST_ERRORS = {
   business_profile_exists: [409, 'The account already has a business profile.'],
   business_profile_required: [400, 'The profile must be a business profile.'],
   business_type_required: [400, 'businessType must be cooperative, agro_business or trader.'],
+  partner_flag_exists: [409, 'The profile is already a partner.'],
   partner_application_closed: [409, 'The profile has no pending partner application.'],
   partner_unavailable: [400, 'The profile is not an active partner.'],
   partner_own_listing: [400, 'A partner cannot recommend a listing of its own account.'],

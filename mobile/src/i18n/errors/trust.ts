@@ -12,6 +12,7 @@ export const trustErrors: MessageTable<keyof typeof TRUST_ERRORS> = {
     en: 'Only a business profile can do this.',
   },
   business_type_required: { fr: 'Choisissez un type d’activité.', en: 'Choose a business type.' },
+  partner_flag_exists: { fr: 'Vous êtes déjà partenaire.', en: 'You are already a partner.' },
   partner_application_closed: {
     fr: 'Cette candidature a déjà été traitée.',
     en: 'This application has already been decided.',

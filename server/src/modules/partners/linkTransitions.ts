@@ -1,0 +1,124 @@
+import type { Timestamp } from '@luumo/contract/common';
+import type { DeclineReason, PartnerLinkStatus, PartnerLinkUpdate } from '@luumo/contract/partners';
+
+import type { AppContext } from '../../context';
+import type { Row, Transaction } from '../../database/connection';
+import { AppError } from '../../errors';
+import { enqueueJob } from '../../jobs/queue';
+import { lockUser } from '../accounts/users';
+import { refundCredits } from '../credits/ledger';
+import { isPubliclyViewable } from '../listings/visibility';
+import {
+  notifyOfAcceptance,
+  notifyOfDecline,
+  notifyOfRevocation,
+  type Revoker,
+} from './linkNotices';
+import { selectLinkDetails } from './linkQueries';
+import { getAutomaticDeclineReason, type LinkDetails } from './linkState';
+
+/** The one status from which a link may reach each status. */
+const SOURCE_STATUSES: Record<PartnerLinkUpdate['status'], PartnerLinkStatus> = {
+  accepted: 'pending',
+  declined: 'pending',
+  revoked: 'accepted',
+};
+
+/** The seller's lock guards all of the seller's links. Returns the link as it is once locked. */
+export async function lockLink(
+  transaction: Transaction,
+  { id, sellerUserId }: Pick<Row<'partnerLinks'>, 'id' | 'sellerUserId'>,
+): Promise<LinkDetails | undefined> {
+  await lockUser(transaction, sellerUserId);
+  return selectLinkDetails(transaction).where('id', '=', id).executeTakeFirst();
+}
+
+async function setLinkStatus(
+  transaction: Transaction,
+  link: LinkDetails,
+  status: PartnerLinkUpdate['status'],
+  declineReason?: DeclineReason,
+): Promise<void> {
+  await transaction
+    .updateTable('partnerLinks')
+    .set({ status, declineReason })
+    .where('id', '=', link.id)
+    .where('status', '=', SOURCE_STATUSES[status])
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new AppError('partner_link_state_conflict'));
+}
+
+async function refreshRecommendedFlag(transaction: Transaction, listingId: string): Promise<void> {
+  const acceptedLinks = transaction
+    .selectFrom('partnerLinks')
+    .select('id')
+    .where('listingId', '=', listingId)
+    .where('status', '=', 'accepted');
+  await transaction
+    .updateTable('listings')
+    .set((eb) => ({ isRecommended: eb.exists(acceptedLinks).$castTo<boolean>() }))
+    .where('id', '=', listingId)
+    .execute();
+}
+
+export async function acceptLink(
+  transaction: Transaction,
+  link: LinkDetails,
+  now: Timestamp,
+): Promise<void> {
+  const { listing } = link;
+  // A partner cannot vouch for a listing that it cannot open.
+  if (!listing || !isPubliclyViewable(listing)) throw new AppError('listing_state_conflict');
+  await setLinkStatus(transaction, link, 'accepted');
+  await refreshRecommendedFlag(transaction, listing.id);
+  await enqueueJob(transaction, 'match_saved_searches', { listingId: listing.id });
+  await notifyOfAcceptance(transaction, link, now);
+}
+
+export async function declineLink(
+  transaction: Transaction,
+  link: LinkDetails,
+  reason: DeclineReason,
+  now: Timestamp,
+): Promise<void> {
+  await setLinkStatus(transaction, link, 'declined', reason);
+  await refundCredits(transaction, { item: 'partner_reco', refId: link.id }, now);
+  await notifyOfDecline(transaction, link, reason, now);
+}
+
+export async function revokeLink(
+  transaction: Transaction,
+  link: LinkDetails,
+  revoker: Revoker,
+  now: Timestamp,
+): Promise<void> {
+  await setLinkStatus(transaction, link, 'revoked');
+  if (link.listing) await refreshRecommendedFlag(transaction, link.listing.id);
+  await notifyOfRevocation(transaction, link, revoker, now);
+}
+
+/** Refunds the pending requests that are past their deadline or have lost a party. */
+export async function declineUnanswerableLinks({ database, clock }: AppContext): Promise<void> {
+  const now = clock.now();
+  const candidates = await database
+    .selectFrom('partnerLinks')
+    .leftJoin('partnerDirectory', 'partnerDirectory.profileId', 'partnerLinks.partnerProfileId')
+    .select(['id', 'sellerUserId'])
+    .where('status', '=', 'pending')
+    .where((eb) =>
+      eb.or([
+        eb('answerDeadline', '<=', now),
+        eb('listingId', 'is', null),
+        eb('partnerDirectory.profileId', 'is', null),
+      ]),
+    )
+    .execute();
+
+  for (const candidate of candidates) {
+    await database.transaction().execute(async (transaction) => {
+      const link = await lockLink(transaction, candidate);
+      const reason = link && getAutomaticDeclineReason(link, now);
+      if (reason) await declineLink(transaction, link, reason, now);
+    });
+  }
+}
