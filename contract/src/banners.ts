@@ -7,7 +7,7 @@ import { BANNER_CREDITS_PER_WEEK } from './pricing';
 import { regionSchema } from './regions';
 import { REPORT_REASONS } from './reports';
 
-export const BANNER_WEEK_OPTIONS = [1, 2, 3, 4] as const;
+export const BANNER_WEEK_OPTIONS = [1, 2, 3, 4];
 export const BANNER_REVIEW_DAYS = 7;
 export const BANNER_ASPECT_RATIO = 3.2;
 

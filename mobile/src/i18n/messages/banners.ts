@@ -1,3 +1,63 @@
 import type { MessageTable } from '../messageTable';
 
-export const banners = {} satisfies MessageTable;
+export const banners = {
+  advert: { fr: 'Publicité', en: 'Advert' },
+  advertBy: { fr: 'Publicité : {{name}}', en: 'Advert: {{name}}' },
+  newBanner: { fr: 'Nouvelle bannière', en: 'New banner' },
+  emptyTitle: { fr: 'Affichez-vous sur l’accueil', en: 'Be seen on Home' },
+  emptyBody: {
+    fr: 'Votre bannière passe avant toutes les annonces, pour {{price}} par semaine.',
+    en: 'Your banner shows above every listing, for {{price}} a week.',
+  },
+  image: { fr: 'Image', en: 'Image' },
+  imageHint: {
+    fr: 'Idéalement 1600 × 500 pixels. Une autre taille est recadrée au centre.',
+    en: 'Best at 1600 × 500 pixels. Any other size is cropped to its centre.',
+  },
+  addImage: { fr: 'Ajouter une image', en: 'Add an image' },
+  changeImage: { fr: 'Changer l’image', en: 'Change the image' },
+  preview: { fr: 'Aperçu de la bannière', en: 'Banner preview' },
+  allRegions: { fr: 'Tout le Cameroun', en: 'All of Cameroon' },
+  category: { fr: 'Catégorie', en: 'Category' },
+  noCategory: { fr: 'Aucune', en: 'None' },
+  categoryHint: {
+    fr: 'En plus de l’accueil, la bannière s’affiche en tête de cette catégorie.',
+    en: 'Besides Home, the banner heads this category’s results.',
+  },
+  duration: { fr: 'Durée', en: 'Duration' },
+  weeks_one: { fr: '{{count}} semaine', en: '{{count}} week' },
+  weeks_other: { fr: '{{count}} semaines', en: '{{count}} weeks' },
+  destination: { fr: 'La bannière ouvre', en: 'The banner opens' },
+  ownPage: { fr: 'Ma page vendeur', en: 'My seller page' },
+  reviewRule: {
+    fr: 'La durée court à partir de la validation par un modérateur. Vos crédits sont remboursés si la bannière est refusée, retirée avant validation ou non examinée sous {{days}} jours.',
+    en: 'The duration starts when a moderator approves the banner. You are refunded if it is rejected, withdrawn before review or not reviewed within {{days}} days.',
+  },
+  submit: { fr: 'Payer et soumettre', en: 'Pay and submit' },
+  pending_review: { fr: 'En attente de validation', en: 'Awaiting review' },
+  live: { fr: 'En ligne', en: 'Live' },
+  ended: { fr: 'Terminée', en: 'Ended' },
+  rejected: { fr: 'Refusée', en: 'Rejected' },
+  cancelled: { fr: 'Retirée', en: 'Withdrawn' },
+  unreviewed: { fr: 'Non examinée', en: 'Not reviewed' },
+  detail_pending_review: {
+    fr: 'Remboursée si elle n’est pas examinée d’ici le {{date}}.',
+    en: 'Refunded if not reviewed by {{date}}.',
+  },
+  detail_live: { fr: 'Diffusée jusqu’au {{date}}.', en: 'Runs until {{date}}.' },
+  detail_ended: { fr: 'Diffusion terminée le {{date}}.', en: 'Ran until {{date}}.' },
+  detail_rejected: { fr: '{{credits}} remboursés.', en: '{{credits}} refunded.' },
+  detail_cancelled: { fr: '{{credits}} remboursés.', en: '{{credits}} refunded.' },
+  detail_unreviewed: {
+    fr: 'Nous n’avons pas pu l’examiner à temps. {{credits}} remboursés.',
+    en: 'We could not review it in time. {{credits}} refunded.',
+  },
+  rejectionReason: { fr: 'Motif : {{reason}}', en: 'Reason: {{reason}}' },
+  cancel: { fr: 'Retirer la bannière', en: 'Withdraw the banner' },
+  cancelTitle: { fr: 'Retirer cette bannière ?', en: 'Withdraw this banner?' },
+  cancelBody: {
+    fr: 'Elle ne sera pas diffusée, et vos {{credits}} vous seront rendus tout de suite.',
+    en: 'It will not run, and you get your {{credits}} back at once.',
+  },
+  confirmCancel: { fr: 'Retirer et rembourser', en: 'Withdraw and refund' },
+} satisfies MessageTable;

@@ -1,3 +1,79 @@
 import type { MessageTable } from '../messageTable';
 
-export const partners = {} satisfies MessageTable;
+export const partners = {
+  recommendedBy: { fr: 'Recommandé par {{name}}', en: 'Recommended by {{name}}' },
+  networkTitle: { fr: 'Dans le réseau des partenaires', en: "More from partners' network" },
+  findTab: { fr: 'Trouver', en: 'Find a partner' },
+  sentTab: { fr: 'Mes demandes', en: 'My requests' },
+  incomingTab: { fr: 'Demandes reçues', en: 'Incoming' },
+  recommendedTab: { fr: 'Je recommande', en: 'I recommend' },
+  search: { fr: 'Chercher un partenaire', en: 'Search partners' },
+  choosePartner: { fr: 'Choisir un partenaire', en: 'Choose a partner' },
+  benefit: {
+    fr: 'Une annonce recommandée affiche le nom du partenaire et remonte dans les résultats.',
+    en: 'A recommended listing shows the partner’s name and ranks higher in results.',
+  },
+  becomePartner: { fr: 'Devenir partenaire', en: 'Become a partner' },
+  noMatchTitle: { fr: 'Aucun partenaire trouvé', en: 'No partners match' },
+  noMatchBody: { fr: 'Essayez un seul mot de son nom.', en: 'Try just one word of the name.' },
+  noPartnersTitle: { fr: 'Aucun partenaire à solliciter', en: 'No partners to ask' },
+  noPartnersBody: {
+    fr: 'Les nouveaux partenaires apparaîtront ici. Invitez votre coopérative à postuler.',
+    en: 'New partners will appear here. Invite your cooperative to apply.',
+  },
+  sentEmptyTitle: { fr: 'Aucune demande envoyée', en: 'No requests sent' },
+  sentEmptyBody: {
+    fr: 'Demandez à un partenaire qui vous connaît de recommander une de vos annonces.',
+    en: 'Ask a partner who knows you to recommend one of your listings.',
+  },
+  incomingEmptyTitle: { fr: 'Aucune demande en attente', en: 'No requests waiting' },
+  incomingEmptyBody: {
+    fr: 'Vous recevrez une notification dès qu’un vendeur vous sollicitera.',
+    en: 'You will get a notice when a seller asks for your recommendation.',
+  },
+  recommendedEmptyTitle: { fr: 'Aucune recommandation', en: 'No recommendations yet' },
+  recommendedEmptyBody: {
+    fr: 'Les annonces que vous acceptez de recommander apparaîtront ici.',
+    en: 'The listings you agree to recommend will appear here.',
+  },
+  requestTitle: { fr: 'Demander une recommandation', en: 'Ask for a recommendation' },
+  chooseListing: { fr: 'Pour quelle annonce ?', en: 'For which listing?' },
+  refundRule: {
+    fr: 'Vos crédits sont remboursés en cas de refus, ou sans réponse sous {{days}} jours.',
+    en: 'You are refunded if the partner declines or does not answer within {{days}} days.',
+  },
+  sendRequest: { fr: 'Payer et envoyer', en: 'Pay and send' },
+  sentTo: { fr: 'À : {{name}}', en: 'To {{name}}' },
+  sentBy: { fr: 'De : {{name}}', en: 'From {{name}}' },
+  formerPartner: { fr: 'un ancien partenaire', en: 'a former partner' },
+  deletedListing: { fr: 'Annonce supprimée', en: 'Deleted listing' },
+  pending: { fr: 'En attente', en: 'Pending' },
+  accepted: { fr: 'Acceptée', en: 'Accepted' },
+  declined: { fr: 'Refusée', en: 'Declined' },
+  revoked: { fr: 'Retirée', en: 'Revoked' },
+  answerDeadline: {
+    fr: 'Répondez avant le {{date}} à {{time}}.',
+    en: 'Answer by {{date}} at {{time}}.',
+  },
+  refundDeadline: {
+    fr: 'Remboursée sans réponse le {{date}} à {{time}}.',
+    en: 'Refunded if not answered by {{date}} at {{time}}.',
+  },
+  partner_declined: { fr: 'Le partenaire a refusé.', en: 'The partner declined.' },
+  unanswered: { fr: 'Pas de réponse dans le délai.', en: 'No answer in time.' },
+  partner_withdrawn: {
+    fr: 'Le partenaire n’est plus disponible.',
+    en: 'The partner is no longer available.',
+  },
+  listing_deleted: { fr: 'L’annonce a été supprimée.', en: 'The listing was deleted.' },
+  refunded: { fr: '{{credits}} remboursés.', en: '{{credits}} refunded.' },
+  accept: { fr: 'Accepter', en: 'Accept' },
+  decline: { fr: 'Refuser', en: 'Decline' },
+  revoke: { fr: 'Retirer', en: 'Revoke' },
+  revokeTitle: { fr: 'Retirer la recommandation ?', en: 'Revoke this recommendation?' },
+  revokeBody: {
+    fr: 'Le badge disparaîtra de l’annonce. Les crédits payés ne sont pas remboursés.',
+    en: 'The badge will leave the listing. The credits paid are not refunded.',
+  },
+  confirmRevoke: { fr: 'Retirer la recommandation', en: 'Revoke the recommendation' },
+} satisfies MessageTable;

@@ -1,3 +1,72 @@
 import type { MessageTable } from '../messageTable';
 
-export const profiles = {} satisfies MessageTable;
+export const profiles = {
+  personal: { fr: 'Personnel', en: 'Personal' },
+  business: { fr: 'Professionnel', en: 'Business' },
+  individual: { fr: 'Particulier', en: 'Individual' },
+  cooperative: { fr: 'Coopérative', en: 'Cooperative' },
+  agro_business: { fr: 'Agro-entreprise', en: 'Agro-business' },
+  trader: { fr: 'Commerçant', en: 'Trader' },
+  partner: { fr: 'Partenaire de confiance', en: 'Trusted partner' },
+  activeProfile: { fr: 'Profil actif', en: 'Active profile' },
+  edit: { fr: 'Modifier le profil', en: 'Edit profile' },
+  addBusiness: { fr: 'Créer un profil professionnel', en: 'Create a business profile' },
+  businessProfile: { fr: 'Profil professionnel', en: 'Business profile' },
+  intro: {
+    fr: 'Vendez gratuitement sous le nom et le logo de votre activité. Vos crédits et vos messages restent communs aux deux profils.',
+    en: 'Sell under your business’s name and logo, for free. Both profiles share your credits and your chats.',
+  },
+  logo: { fr: 'Logo', en: 'Logo' },
+  addLogo: { fr: 'Ajouter un logo', en: 'Add a logo' },
+  changeLogo: { fr: 'Changer le logo', en: 'Change the logo' },
+  removeLogo: { fr: 'Retirer le logo', en: 'Remove the logo' },
+  businessName: { fr: 'Nom de l’entreprise', en: 'Business name' },
+  businessType: { fr: 'Type d’activité', en: 'Business type' },
+  create: { fr: 'Créer le profil', en: 'Create the profile' },
+  discardTitle: { fr: 'Quitter sans enregistrer ?', en: 'Leave without saving?' },
+  discardBody: {
+    fr: 'Ce que vous avez saisi sur cet écran sera perdu.',
+    en: 'What you entered on this screen will be lost.',
+  },
+  discard: { fr: 'Quitter', en: 'Leave' },
+  noListingsTitle: { fr: 'Aucune annonce active', en: 'No active listings' },
+  noListingsBody: {
+    fr: 'Publiez une annonce avec ce profil, ou changez de profil dans Mon compte.',
+    en: 'Publish a listing with this profile, or switch profiles in My account.',
+  },
+  publishListing: { fr: 'Publier une annonce', en: 'Publish a listing' },
+  eligibleTitle: { fr: 'Devenir partenaire de confiance', en: 'Become a trusted partner' },
+  eligibleBody: {
+    fr: 'Recommandez les annonces des vendeurs que vous connaissez : votre nom s’y affiche. C’est gratuit.',
+    en: 'Vouch for sellers you know, and your name shows on their listings. It is free.',
+  },
+  pendingTitle: { fr: 'Candidature en cours d’examen', en: 'Application under review' },
+  pendingBody: {
+    fr: 'Vous recevrez une notification dès qu’un modérateur aura pris sa décision.',
+    en: 'You will get a notice as soon as a moderator has decided.',
+  },
+  grantedTitle: { fr: 'Vous êtes partenaire de confiance', en: 'You are a trusted partner' },
+  grantedBody: {
+    fr: 'Les vendeurs peuvent vous demander de recommander leurs annonces.',
+    en: 'Sellers can ask you to recommend their listings.',
+  },
+  rejectedTitle: { fr: 'Candidature non retenue', en: 'Application not accepted' },
+  rejectedBody: {
+    fr: 'Vous pouvez postuler à nouveau, en décrivant davantage votre activité.',
+    en: 'You can apply again, with more about your business.',
+  },
+  withdrawnTitle: { fr: 'Statut de partenaire retiré', en: 'Partner status withdrawn' },
+  withdrawnBody: {
+    fr: 'Vos recommandations n’apparaissent plus. Vous pouvez postuler à nouveau.',
+    en: 'Your recommendations no longer show. You can apply again.',
+  },
+  apply: { fr: 'Postuler', en: 'Apply' },
+  openRequests: { fr: 'Voir les demandes', en: 'See requests' },
+  applicationTitle: { fr: 'Votre candidature', en: 'Your application' },
+  applicationNote: { fr: 'Présentez votre activité', en: 'About your business' },
+  applicationHint: {
+    fr: 'Ancienneté, membres, numéro d’immatriculation… Seuls les modérateurs liront ce texte.',
+    en: 'Years in business, members, registration number… Only moderators read this.',
+  },
+  sendApplication: { fr: 'Envoyer la candidature', en: 'Send the application' },
+} satisfies MessageTable;

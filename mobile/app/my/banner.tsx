@@ -1,0 +1,1 @@
+export { NewBannerScreen as default } from '../../src/screens/newBanner/NewBannerScreen';

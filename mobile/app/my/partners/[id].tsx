@@ -1,0 +1,1 @@
+export { PartnerRequestScreen as default } from '../../../src/screens/partners/PartnerRequestScreen';
