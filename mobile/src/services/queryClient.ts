@@ -5,7 +5,7 @@ import { subscribeToSessionEnd } from './sessionStore';
 
 const MAX_RETRIES = 3;
 
-function shouldRetry(failureCount: number, error: unknown): boolean {
+export function shouldRetry(failureCount: number, error: unknown): boolean {
   return failureCount < MAX_RETRIES && isRetryable(error);
 }
 
