@@ -5,7 +5,7 @@ import { idSchema, timestampSchema } from './common';
 import { storageKeySchema } from './media';
 import { BANNER_CREDITS_PER_WEEK } from './pricing';
 import { regionSchema } from './regions';
-import { REPORT_REASONS } from './reports';
+import { reportReasonSchema } from './reports';
 
 export const BANNER_WEEK_OPTIONS = [1, 2, 3, 4];
 export const BANNER_REVIEW_DAYS = 7;
@@ -57,7 +57,7 @@ export const bannerSchema = z.object({
   credits: z.number(),
   status: z.enum(['pending_review', 'live', 'ended', 'rejected']),
   refundReason: z.enum(['rejected', 'cancelled', 'unreviewed']).nullable(),
-  rejectionReason: z.enum(REPORT_REASONS).nullable(),
+  rejectionReason: reportReasonSchema.nullable(),
   createdAt: timestampSchema,
   reviewDeadline: timestampSchema,
   startsAt: timestampSchema.nullable(),

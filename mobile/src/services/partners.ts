@@ -29,7 +29,10 @@ export async function createPartnerLink(link: PartnerLinkCreate): Promise<Partne
   return (await httpClient.post<PartnerLink>('/partner-links', link)).data;
 }
 
-export async function updatePartnerLink(id: string, update: PartnerLinkUpdate): Promise<PartnerLink> {
+export async function updatePartnerLink(
+  id: string,
+  update: PartnerLinkUpdate,
+): Promise<PartnerLink> {
   return (await httpClient.patch<PartnerLink>(`/partner-links/${id}`, update)).data;
 }
 

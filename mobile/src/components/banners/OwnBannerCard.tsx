@@ -1,8 +1,10 @@
 import type { Banner } from '@luumo/contract/banners';
+import { REPORT_REASON_NAMES } from '@luumo/contract/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/format';
+import { useLanguage } from '../../hooks/language';
 import { useCategories } from '../../hooks/referenceData';
 import { resolveApiUrl } from '../../services/httpClient';
 import { Badge } from '../kit/Badge';
@@ -24,6 +26,7 @@ const STATE_TONES = {
 export function OwnBannerCard({ banner }: { banner: Banner }): ReactElement {
   const { t } = useTranslation();
   const { formatCategory, formatCredits, formatDate, formatRegion } = useFormat();
+  const language = useLanguage();
   const category = useCategories().data?.find(({ id }) => id === banner.targetCategory);
   const state = banner.refundReason ?? banner.status;
   const credits = formatCredits(banner.credits);
@@ -45,7 +48,9 @@ export function OwnBannerCard({ banner }: { banner: Banner }): ReactElement {
         </Text>
         {banner.rejectionReason && (
           <Text variant="small" color="danger">
-            {t('banners.rejectionReason', { reason: t(`reports.${banner.rejectionReason}`) })}
+            {t('banners.rejectionReason', {
+              reason: REPORT_REASON_NAMES[banner.rejectionReason][language],
+            })}
           </Text>
         )}
         <Text variant="small" color="textSecondary">

@@ -40,7 +40,9 @@ export function PartnerSearch({ listingId, onSelect }: PartnerSearchProps): Reac
       />
       <InlinePagedList
         query={query}
-        renderItem={(partner) => <PartnerCard partner={partner} onPress={() => onSelect(partner)} />}
+        renderItem={(partner) => (
+          <PartnerCard partner={partner} onPress={() => onSelect(partner)} />
+        )}
         emptyState={
           <EmptyState
             icon={Handshake}

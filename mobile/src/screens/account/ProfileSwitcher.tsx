@@ -31,7 +31,13 @@ export function ProfileSwitcher(): ReactElement {
 
   return (
     <>
-      <Track role="radiogroup" aria-label={t('profiles.activeProfile')} $gap="xs" $padding="xs" $wrap>
+      <Track
+        role="radiogroup"
+        aria-label={t('profiles.activeProfile')}
+        $gap="xs"
+        $padding="xs"
+        $wrap
+      >
         {profiles.map(({ id, kind, activeProfile }) => (
           <Chip
             key={id}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { BUSINESS_TYPES } from '@luumo/contract/accounts';
-import { businessDetailsSchema } from '@luumo/contract/profiles';
+import { businessDetailsSchema, type BusinessDetails } from '@luumo/contract/profiles';
 import Store from 'lucide-react-native/icons/store';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -34,7 +34,7 @@ export function BusinessProfileForm(): ReactElement {
   const [isLogoRemoved, setIsLogoRemoved] = useState(false);
   const logoPhotoId = photoId ?? (isLogoRemoved ? null : undefined);
 
-  const form = useForm({
+  const form = useForm<BusinessDetails>({
     resolver: zodResolver(businessDetailsSchema),
     defaultValues: {
       name: profile?.name ?? '',
@@ -42,7 +42,9 @@ export function BusinessProfileForm(): ReactElement {
       region: (profile ?? activeProfile)?.region,
     },
   });
-  const submitForm = form.handleSubmit((details) => profileSave.mutate({ ...details, logoPhotoId }));
+  const submitForm = form.handleSubmit((details) =>
+    profileSave.mutate({ ...details, logoPhotoId }),
+  );
   const hasChanges = form.formState.isDirty || logoPhotoId !== undefined;
 
   // An effect, so that the guard below is released before the navigation.

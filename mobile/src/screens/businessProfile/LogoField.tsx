@@ -22,7 +22,12 @@ interface LogoFieldProps {
 
 const LOGO_SIZE = 64;
 
-export function LogoField({ photoId, savedLogoUrl, onPicked, onRemove }: LogoFieldProps): ReactElement {
+export function LogoField({
+  photoId,
+  savedLogoUrl,
+  onPicked,
+  onRemove,
+}: LogoFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
   const label = t('profiles.logo');
@@ -46,7 +51,12 @@ export function LogoField({ photoId, savedLogoUrl, onPicked, onRemove }: LogoFie
         onPress={() => setIsPicking(true)}
       />
       {logo && (
-        <IconButton icon={Trash} variant="plain" label={t('profiles.removeLogo')} onPress={onRemove} />
+        <IconButton
+          icon={Trash}
+          variant="plain"
+          label={t('profiles.removeLogo')}
+          onPress={onRemove}
+        />
       )}
       {isPicking && (
         <PhotoSourceSheet

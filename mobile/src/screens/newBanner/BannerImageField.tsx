@@ -29,7 +29,11 @@ const EmptyFrame = styled(Touchable)<{ $hasError: boolean }>`
   background-color: ${({ theme }) => theme.colors.accentTint};
 `;
 
-export function BannerImageField({ photoId, error, onPicked }: BannerImageFieldProps): ReactElement {
+export function BannerImageField({
+  photoId,
+  error,
+  onPicked,
+}: BannerImageFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
   return (

@@ -1,4 +1,8 @@
-import { BANNER_WEEK_OPTIONS, getBannerCredits, type BannerSettings } from '@luumo/contract/banners';
+import {
+  BANNER_WEEK_OPTIONS,
+  getBannerCredits,
+  type BannerSettings,
+} from '@luumo/contract/banners';
 import type { Region } from '@luumo/contract/regions';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -39,7 +43,10 @@ export function PlacementFields({ settings, onChange }: PlacementFieldsProps): R
         icon={LayoutGrid}
         options={[
           { value: '', label: t('banners.noCategory') },
-          ...categories.map((category) => ({ value: category.id, label: formatCategory(category) })),
+          ...categories.map((category) => ({
+            value: category.id,
+            label: formatCategory(category),
+          })),
         ]}
         value={settings.targetCategory ?? ''}
         onChange={(categoryId) => onChange({ targetCategory: categoryId || null })}
