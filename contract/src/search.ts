@@ -22,10 +22,14 @@ export const searchFiltersSchema = z
     priceMax: allowBlank(priceBoundSchema),
     recommended: z.union([z.boolean(), z.stringbool()]),
   })
-  .partial();
+  .partial()
+  .refine(({ priceMin, priceMax }) => (priceMin ?? 0) <= (priceMax ?? Infinity), {
+    path: ['priceMax'],
+    error: 'price_range_inverted',
+  });
 export type SearchFilters = z.infer<typeof searchFiltersSchema>;
 
-export const searchQuerySchema = searchFiltersSchema.extend({
+export const searchQuerySchema = searchFiltersSchema.safeExtend({
   ...pageQuerySchema.shape,
   excludeRegion: regionSchema.optional(),
   sort: z.enum(SORT_ORDERS).optional().describe('`nearest` requires lat and lng'),

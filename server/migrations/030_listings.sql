@@ -44,6 +44,20 @@ CREATE TABLE listings (
   cover_key text NOT NULL DEFAULT '',
   is_recommended boolean NOT NULL DEFAULT false,
   owner_suspended boolean NOT NULL DEFAULT false,
+  -- Derived from the content by modules/search/searchColumns.ts.
+  search_terms tsvector NOT NULL DEFAULT '',
+  product_ids text[] NOT NULL DEFAULT '{}',
+  price_group text COLLATE "C",
+  map_x integer NOT NULL DEFAULT 0,
+  map_y integer NOT NULL DEFAULT 0,
+  index_version integer NOT NULL DEFAULT 0,
+  -- The key of the default order: a recommendation counts as 48 hours newer.
+  ranked_at timestamptz NOT NULL GENERATED ALWAYS AS (
+    CASE
+      WHEN is_recommended THEN (created_at AT TIME ZONE 'UTC' + interval '48 hours') AT TIME ZONE 'UTC'
+      ELSE created_at
+    END
+  ) STORED,
   -- Only a draft may keep the empty defaults.
   CHECK (
     status = 'draft'

@@ -2,7 +2,7 @@ import type { Category } from '@luumo/contract/categories';
 import type { Timestamp } from '@luumo/contract/common';
 import type { HiddenReason, ListingStatus } from '@luumo/contract/listings';
 import type { Region } from '@luumo/contract/regions';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface ListingTables {
   categories: Category;
@@ -34,6 +34,13 @@ export interface ListingTables {
     coverKey: Generated<string>;
     isRecommended: Generated<boolean>;
     ownerSuspended: Generated<boolean>;
+    searchTerms: Generated<string>;
+    productIds: Generated<string[]>;
+    priceGroup: string | null;
+    mapX: Generated<number>;
+    mapY: Generated<number>;
+    indexVersion: Generated<number>;
+    rankedAt: GeneratedAlways<Timestamp>;
   };
   listingPhotos: { id: Generated<string>; listingId: string; storageKey: string; position: number };
   listingContacts: { listingId: string; userId: string; createdAt: Timestamp };

@@ -25,7 +25,16 @@ export type CardRow = Pick<Row<'listings'>, (typeof CARD_COLUMN_NAMES)[number]>;
 
 export function buildListingCard(row: CardRow, now: Timestamp): ListingCard {
   return {
-    ...row,
+    id: row.id,
+    categoryId: row.categoryId,
+    title: row.title,
+    priceXaf: row.priceXaf,
+    unit: row.unit,
+    negotiable: row.negotiable,
+    region: row.region,
+    town: row.town,
+    isRecommended: row.isRecommended,
+    createdAt: row.createdAt,
     thumbnailUrl: getMediaPath(row.coverKey, 'thumbnail.webp'),
     isPriority: row.priorityUntil !== null && row.priorityUntil > now,
   };

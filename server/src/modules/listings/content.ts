@@ -4,6 +4,8 @@ import { findTown } from '@luumo/contract/towns';
 import type { Transaction } from '../../database/connection';
 import { createFieldError } from '../../errors';
 import { assertOwnUploads, setAttachments } from '../media/attachments';
+import { projectCoordinates } from '../search/mapProjection';
+import { buildSearchColumns } from '../search/searchColumns';
 
 /** Two decimals are about 1 km; the point is often a home. */
 function roundCoordinate(degrees: number | null): number | null {
@@ -54,6 +56,8 @@ export async function saveListingContent(
   if (!category) throw createFieldError('categoryId', 'category_required');
   await assertOwnUploads(transaction, listing.userId, fields.photos, 'photos');
 
+  const lat = roundCoordinate(fields.lat);
+  const lng = roundCoordinate(fields.lng);
   await transaction
     .updateTable('listings')
     .set({
@@ -67,9 +71,11 @@ export async function saveListingContent(
       unitWeightKg: fields.unitWeightKg,
       region: town.region,
       town: town.name,
-      lat: roundCoordinate(fields.lat),
-      lng: roundCoordinate(fields.lng),
+      lat,
+      lng,
       coverKey: fields.photos[0],
+      ...projectCoordinates({ lat: lat ?? town.lat, lng: lng ?? town.lng }),
+      ...buildSearchColumns({ ...fields, town: town.name }),
     })
     .where('id', '=', listing.id)
     .execute();

@@ -1,24 +1,33 @@
 import { getPricePerKg, type Listing } from '@luumo/contract/listings';
 import { getMediaPath } from '@luumo/contract/media';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { AppContext } from '../../context';
+import { prepareQuery, type BindParameter } from '../../database/preparedQuery';
 import { AppError } from '../../errors';
 import type { Viewer } from '../../viewer';
 import { buildProfile } from '../accounts/profiles';
-import { buildListingCard } from './cards';
+import { buildListingCard, CARD_COLUMNS } from './cards';
 import { getEffectiveStatus, isPubliclyViewable } from './visibility';
 
-export async function getListing(
-  { database, clock }: AppContext,
-  listingId: string,
-  viewer: Viewer | null,
-): Promise<Listing> {
-  const row = await database
+const selectListing = prepareQuery((database, bind: BindParameter<{ listingId: string }>) =>
+  database
     .selectFrom('listings')
     .innerJoin('profiles', 'profiles.id', 'listings.profileId')
     .innerJoin('users', 'users.id', 'listings.userId')
-    .selectAll('listings')
+    .select(CARD_COLUMNS)
+    .select([
+      'listings.userId',
+      'profileId',
+      'description',
+      'quantity',
+      'unitWeightKg',
+      'lat',
+      'lng',
+    ])
+    .select(['listings.status', 'hiddenReason', 'ownerSuspended', 'listings.expiresAt'])
+    .select(['freeRenewalUsed', 'photoLimit', 'viewCount'])
     .select((eb) => [
       'users.createdAt as memberSince',
       eb('users.phone', 'is not', null).$castTo<boolean>().as('canCall'),
@@ -36,19 +45,25 @@ export async function getListing(
           .innerJoin('profiles as partners', 'partners.id', 'partnerLinks.partnerProfileId')
           .select(['partners.id', 'partners.name'])
           .whereRef('partnerLinks.listingId', '=', 'listings.id')
-          .where('partnerLinks.status', '=', 'accepted')
+          .where('partnerLinks.status', '=', sql.lit('accepted'))
           .orderBy('partnerLinks.createdAt'),
       ).as('partners'),
     ])
-    .where('listings.id', '=', listingId)
-    .where('listings.status', '<>', 'draft')
-    .executeTakeFirst();
+    .where('listings.id', '=', bind('listingId', 'uuid'))
+    .where('listings.status', '<>', sql.lit('draft')),
+);
 
+export async function getListing(
+  context: AppContext,
+  listingId: string,
+  viewer: Viewer | null,
+): Promise<Listing> {
+  const [row] = await selectListing(context, { listingId });
   if (!row) throw new AppError('not_found');
   const isPrivileged = viewer?.userId === row.userId || viewer?.role === 'moderator';
   if (!isPubliclyViewable(row) && !isPrivileged) throw new AppError('not_found');
 
-  const now = clock.now();
+  const now = context.clock.now();
   const { profile, memberSince, canCall } = row;
   return {
     ...row,

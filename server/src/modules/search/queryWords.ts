@@ -1,0 +1,76 @@
+import { findCompletions, type Completion } from '../catalogue/completion';
+import { parseShortText } from '../catalogue/phrases';
+import { findCorrections } from '../catalogue/spelling';
+import type { Token } from '../catalogue/tokens';
+import { createPrefixTerm, type Term } from './terms';
+
+const MIN_PREFIX_LENGTH = 3;
+
+export interface ResolvedWords {
+  /** The finished words, with their typos corrected. */
+  tokens: Token[];
+  /** The unfinished ending of the search, which `completions` or `prefix` stands for. */
+  unfinishedTokens: Token[];
+  completions: Completion[];
+  prefix?: Term;
+}
+
+/** Returns the words that the lexicon lacks. A word with a digit is always taken as typed. */
+function getUnknownTokens(tokens: Token[]): Token[] {
+  return parseShortText(tokens)
+    .flatMap((phrase) => (phrase.type === 'word' ? phrase.tokens : []))
+    .filter(({ folded }) => !/\d/.test(folded));
+}
+
+/** Returns the terms that resolveWords may look up in its `listedTerms`. */
+export function getUncertainTerms(tokens: Token[]): Term[] {
+  return getUnknownTokens(tokens).flatMap((token) =>
+    token === tokens.at(-1) && token.folded.length > MIN_PREFIX_LENGTH
+      ? [token.stem, createPrefixTerm(token.folded)]
+      : [token.stem],
+  );
+}
+
+/** Prefers the correction that forms a name with its neighbours, as in "poulet de chiar". */
+function correctToken(token: Token, index: number, tokens: Token[]): Token {
+  const countPhrases = (word: Token): number => parseShortText(tokens.with(index, word)).length;
+  const corrections = findCorrections(token);
+  return (
+    corrections.sort((first, second) => countPhrases(first) - countPhrases(second))[0] ?? token
+  );
+}
+
+function splitUnfinishedEnding(tokens: Token[], listedTerms: ReadonlySet<Term>): ResolvedWords {
+  const finished = { tokens, unfinishedTokens: [], completions: [] };
+  const lastToken = tokens.at(-1);
+  if (!lastToken || !getUnknownTokens(tokens).includes(lastToken)) return finished;
+
+  const { startIndex, completions } = findCompletions(tokens);
+  const continuesName = startIndex < tokens.length - 1;
+  if (!continuesName && listedTerms.has(lastToken.stem)) return finished;
+  if (completions.length > 0 && (continuesName || lastToken.folded.length > 1)) {
+    const unfinishedTokens = tokens.slice(startIndex);
+    return { tokens: tokens.slice(0, startIndex), unfinishedTokens, completions };
+  }
+
+  const prefix = createPrefixTerm(lastToken.folded);
+  const isPrefix = listedTerms.has(prefix) || lastToken.folded.length === MIN_PREFIX_LENGTH;
+  return isPrefix
+    ? { tokens: tokens.slice(0, -1), unfinishedTokens: [lastToken], completions: [], prefix }
+    : finished;
+}
+
+/**
+ * Decides what each word outside the lexicon is, in this order: a word that public listings have
+ * (`listedTerms`), the beginning of a name or of such a word, or a typo.
+ */
+export function resolveWords(tokens: Token[], listedTerms: ReadonlySet<Term>): ResolvedWords {
+  const words = splitUnfinishedEnding(tokens, listedTerms);
+  const typos = getUnknownTokens(words.tokens).filter(({ stem }) => !listedTerms.has(stem));
+  return {
+    ...words,
+    tokens: words.tokens.map((token, index) =>
+      typos.includes(token) ? correctToken(token, index, words.tokens) : token,
+    ),
+  };
+}
