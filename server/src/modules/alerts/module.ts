@@ -1,3 +1,8 @@
 import type { ServerModule } from '../../serverModule';
+import { matchSavedSearches } from './matching';
+import { registerAlertRoutes } from './routes';
 
-export const alertsModule: ServerModule = {};
+export const alertsModule: ServerModule = {
+  registerRoutes: registerAlertRoutes,
+  jobs: { match_saved_searches: matchSavedSearches },
+};

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../serverModule';
+import { registerSellerRoutes } from './routes';
 
-export const sellersModule: ServerModule = {};
+export const sellersModule: ServerModule = { registerRoutes: registerSellerRoutes };
