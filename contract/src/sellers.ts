@@ -15,7 +15,7 @@ export const sellerSchema = profileSummarySchema.extend({
   ratingAverage: z.number().nullable(),
   partners: z
     .array(profileSummarySchema)
-    .describe('The partners who recommend at least one of the active listings'),
+    .describe('The partners who recommend at least one listing of the profile'),
 });
 export type Seller = z.infer<typeof sellerSchema>;
 

@@ -35,5 +35,5 @@ CREATE INDEX ON ratings (seller_user_id, created_at DESC, id DESC) INCLUDE (auth
 
 -- These let the seller page skip inactive authors and past listings without reading their rows.
 CREATE INDEX ON users (id) WHERE status <> 'active';
-CREATE INDEX ON listings (profile_id, created_at DESC, id DESC) INCLUDE (expires_at, is_recommended)
+CREATE INDEX ON listings (profile_id, created_at DESC, id DESC) INCLUDE (expires_at)
   WHERE status = 'active' AND NOT owner_suspended;

@@ -31,19 +31,25 @@ const Details = styled(Column)`
   padding: ${({ theme }) => theme.space.sm}px 10px 10px;
 `;
 
+interface ListingTileProps {
+  listing: ListingCard;
+  /** Marks a listing that is no longer for sale. */
+  statusLabel?: string;
+}
+
 /** A listing in a two-column list. */
 export const ListingTile = memo(function ListingTile({
   listing,
-}: {
-  listing: ListingCard;
-}): ReactElement {
+  statusLabel,
+}: ListingTileProps): ReactElement {
   const { t } = useTranslation();
   const { formatXaf, formatUnit, formatAge } = useFormat();
   return (
     <Tile role="link" $padding="none" $gap="none" onPress={() => router.push(`/ad/${listing.id}`)}>
-      <Cover>
+      <Cover $justify="flex-end">
         <Photo uri={resolveApiUrl(listing.thumbnailUrl)} />
         <Column $align="flex-start" $gap="xs" $padding="sm">
+          {statusLabel !== undefined && <Badge tone="danger" label={statusLabel} />}
           {listing.isPriority && <Badge tone="boost" icon={Zap} label={t('common.boosted')} />}
           {listing.isRecommended && (
             <Badge tone="solid" icon={BadgeCheck} label={t('common.recommended')} />

@@ -1,3 +1,42 @@
 import type { MessageTable } from '../messageTable';
 
-export const seller = {} satisfies MessageTable;
+export const seller = {
+  title: { fr: 'Vendeur', en: 'Seller' },
+  memberSince: { fr: 'Membre depuis {{month}}', en: 'Member since {{month}}' },
+  phoneVerified: { fr: 'Téléphone vérifié', en: 'Verified phone' },
+  listingCount_one: { fr: 'Annonce active', en: 'Active listing' },
+  listingCount_other: { fr: 'Annonces actives', en: 'Active listings' },
+  ratingCount_one: { fr: '{{count}} avis', en: '{{count}} rating' },
+  ratingCount_other: { fr: '{{count}} avis', en: '{{count}} ratings' },
+  noRatings: { fr: 'Aucun avis', en: 'No ratings yet' },
+  score: { fr: '{{stars, number}}/5', en: '{{stars, number}}/5' },
+  stars_one: { fr: '{{count}} étoile', en: '{{count}} star' },
+  stars_other: { fr: '{{count}} étoiles', en: '{{count}} stars' },
+  partners: { fr: 'Recommandé par', en: 'Recommended by' },
+  ratingsRule: {
+    fr: 'Seuls les acheteurs ayant un numéro vérifié et une offre acceptée peuvent donner un avis.',
+    en: 'Only buyers with a verified phone and an accepted offer can give a rating.',
+  },
+  noListingsTitle: { fr: 'Rien en vente', en: 'Nothing for sale' },
+  noListingsBody: {
+    fr: 'Ce vendeur n’a pas d’annonce active pour le moment.',
+    en: 'This seller has no active listing at the moment.',
+  },
+  report: { fr: 'Signaler {{name}}', en: 'Report {{name}}' },
+  ratePrompt: { fr: 'Comment s’est passé l’achat ?', en: 'How did the purchase go?' },
+  rate: { fr: 'Noter le vendeur', en: 'Rate the seller' },
+  verifyFirst: { fr: 'Vérifiez d’abord votre numéro', en: 'Verify your phone number first' },
+  ownRating: { fr: 'Votre note : {{stars}}/5', en: 'Your rating: {{stars}}/5' },
+  editRating: { fr: 'Modifier mon avis', en: 'Change my rating' },
+  starsLabel: { fr: 'Votre note', en: 'Your rating' },
+  comment: { fr: 'Commentaire (facultatif)', en: 'Comment (optional)' },
+  commentHint: {
+    fr: 'Votre nom et votre avis seront visibles sur la page du vendeur.',
+    en: 'Your name and rating will show on the seller’s page.',
+  },
+  submitRating: { fr: 'Publier mon avis', en: 'Post my rating' },
+  share: { fr: 'Partager', en: 'Share' },
+  shareLink: { fr: 'Lien de l’annonce', en: 'Link to the listing' },
+  shareHint: { fr: 'Sélectionnez le lien pour le copier.', en: 'Select the link to copy it.' },
+  shareOnWhatsapp: { fr: 'Envoyer par WhatsApp', en: 'Send on WhatsApp' },
+} satisfies MessageTable;

@@ -25,11 +25,12 @@ export async function getSeller(
     .selectFrom('listings')
     .where('listings.profileId', '=', profileId)
     .where(isPubliclyListed(clock.now()));
-  const partnerProfileIds = activeListings
-    .innerJoin('partnerLinks', 'partnerLinks.listingId', 'listings.id')
-    .select('partnerLinks.partnerProfileId')
-    .where('listings.isRecommended', '=', true)
-    .where('partnerLinks.status', '=', 'accepted');
+  const partnerProfileIds = database
+    .selectFrom('partnerLinks')
+    .select('partnerProfileId')
+    .where('sellerProfileId', '=', profileId)
+    .where('partnerLinks.status', '=', 'accepted')
+    .where('listingId', 'is not', null);
   const partners = database
     .selectFrom('profiles')
     .innerJoin('users', 'users.id', 'profiles.userId')

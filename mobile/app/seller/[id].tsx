@@ -1,0 +1,1 @@
+export { SellerScreen as default } from '../../src/screens/seller/SellerScreen';
