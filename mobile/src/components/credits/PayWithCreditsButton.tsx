@@ -43,7 +43,6 @@ export function PayWithCreditsButton({
     balance !== undefined && getFailureCode(mutation.error) === 'not_enough_credits';
 
   if (balance !== undefined && balance < credits && !mutation.isPending) {
-    const params = { missingCredits: credits - balance };
     return (
       <Column $gap="sm">
         <Callout
@@ -57,7 +56,7 @@ export function PayWithCreditsButton({
             label={t('credits.topUp')}
             icon={Plus}
             disabled={!isOnline}
-            onPress={() => router.push({ pathname: '/my/top-up', params })}
+            onPress={() => router.push(`/my/top-up?minCredits=${credits - balance}`)}
           />
         )}
       </Column>

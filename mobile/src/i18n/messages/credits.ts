@@ -17,7 +17,7 @@ export const credits = {
     fr: 'Publier est gratuit. Les crédits servent à booster vos annonces et à diffuser des bannières.',
     en: 'Publishing is free. Credits pay for boosts and banners.',
   },
-  topUpEntry: { fr: 'Recharge de {{credits}}', en: 'Top-up of {{credits}}' },
+  topUpEntry: { fr: 'Recharge', en: 'Top-up' },
   bannerEntry: { fr: 'Bannière', en: 'Banner' },
   refundEntry: { fr: 'Remboursement : {{item}}', en: 'Refund: {{item}}' },
   balanceAfter: { fr: 'Solde : {{amount}}', en: 'Balance: {{amount}}' },
@@ -35,7 +35,8 @@ export const credits = {
     fr: 'Les crédits paient uniquement la visibilité sur Luumo. Les marchandises se règlent directement entre acheteur et vendeur : Luumo ne garde l’argent de personne.',
     en: 'Credits pay only for visibility on Luumo. Goods are paid for directly between buyer and seller: Luumo holds no one’s money.',
   },
-  creditTerms: { fr: 'Conditions des crédits', en: 'Credit terms' },
+  creditTerms: { fr: 'Lire les conditions d’utilisation', en: 'Read the terms of use' },
+  alreadyWaiting: { fr: 'Un paiement est déjà en attente', en: 'A payment is already waiting' },
   topUpUnavailableTitle: { fr: 'Recharge indisponible', en: 'Top-up is unavailable' },
   topUpUnavailableBody: {
     fr: 'Le paiement mobile n’est pas proposé pour le moment. Vos crédits restent utilisables, et publier reste gratuit.',
@@ -101,7 +102,6 @@ export const credits = {
     en: '{{operator}} refused the payment. Check that the balance covers {{amount}}, then retry.',
   },
   dialPrompt: { fr: 'Rien ne s’affiche ? Composez', en: 'No prompt? Dial' },
-  openDialer: { fr: 'Ouvrir le clavier d’appel', en: 'Open the dialer' },
   waiting: { fr: 'En attente de la confirmation…', en: 'Waiting for confirmation…' },
   waitingAdvice: {
     fr: 'Vous pouvez quitter cet écran : les crédits arriveront quand même. Luumo ne demande jamais votre code secret.',

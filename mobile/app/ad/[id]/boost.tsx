@@ -1,0 +1,1 @@
+export { BoostScreen as default } from '../../../src/screens/boost/BoostScreen';

@@ -1,0 +1,57 @@
+import type { Page } from '@luumo/contract/common';
+import type { Operator, Order, OrderFields, OrderStatus } from '@luumo/contract/orders';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { createOrder, fetchOperators, fetchOrder, fetchOrders } from '../services/orders';
+import { queryClient } from '../services/queryClient';
+import { usePagedQuery, type PagedQuery } from './paging';
+import { useRequestIds } from './requestIds';
+
+const ORDER_LIST_KEY = ['orders', 'list'];
+
+/** An expired order can still succeed. */
+const POLL_INTERVALS_MS: Record<OrderStatus, number | false> = {
+  created: 3000,
+  pending: 3000,
+  expired: 15_000,
+  succeeded: false,
+  failed: false,
+};
+
+export function useOperators(): UseQueryResult<Operator[]> {
+  return useQuery({ queryKey: ['paymentOperators'], queryFn: fetchOperators });
+}
+
+export function useOrders(): PagedQuery<Page<Order>> {
+  return usePagedQuery({ queryKey: ORDER_LIST_KEY, fetchPage: fetchOrders });
+}
+
+export function useOrder(id: string): UseQueryResult<Order> {
+  const query = useQuery({
+    queryKey: ['orders', 'detail', id],
+    queryFn: () => fetchOrder(id),
+    refetchInterval: ({ state }) => state.data && POLL_INTERVALS_MS[state.data.status],
+  });
+  const status = query.data?.status;
+  useEffect(() => {
+    if (status) void queryClient.invalidateQueries({ queryKey: ORDER_LIST_KEY });
+    if (status === 'succeeded') void queryClient.invalidateQueries({ queryKey: ['credits'] });
+  }, [status]);
+  return query;
+}
+
+export function useCreateOrder(): UseMutationResult<Order, Error, OrderFields> {
+  const getRequestId = useRequestIds();
+  return useMutation({
+    mutationFn: (fields) => createOrder({ ...fields, id: getRequestId(fields) }),
+    onSuccess(order) {
+      queryClient.setQueryData(['orders', 'detail', order.id], order);
+    },
+  });
+}
