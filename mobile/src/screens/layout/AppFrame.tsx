@@ -12,6 +12,7 @@ import { useCrashReports } from '../../hooks/crashReports';
 import { useIsKeyboardVisible } from '../../hooks/keyboard';
 import { useLanguageSync } from '../../hooks/language';
 import { useNoticeSync } from '../../hooks/noticeSync';
+import { usePendingOrderResume } from '../../hooks/pendingOrder';
 import { useInterruptedPickRecovery } from '../../hooks/photos';
 
 const SafeColumn = styled(FlexColumn)<{ $topInset: number; $bottomInset: number }>`
@@ -31,6 +32,7 @@ export function AppFrame(): ReactElement {
   useLanguageSync();
   useChatSync();
   useNoticeSync();
+  usePendingOrderResume();
   useInterruptedPickRecovery();
 
   return (
