@@ -1,8 +1,21 @@
+import type { Message, MessageCreate, ReadReceipt } from './chat';
+import type { ErrorResponse } from './errors';
+
+type Acknowledge<Result> = (response: Result | ErrorResponse) => void;
+
 export interface ClientToServerEvents {
-  'conversation:join': (payload: { conversationId: string }) => void;
+  /** Subscribes to the conversation's `message:read` events. */
+  'conversation:join': (
+    payload: { conversationId: string },
+    acknowledge: Acknowledge<{ ok: boolean }>,
+  ) => void;
+  'message:send': (payload: MessageCreate, acknowledge: Acknowledge<Message>) => void;
 }
 
 export interface ServerToClientEvents {
+  /** Sent once to every socket of both participants, whether or not it joined the conversation. */
+  'message:new': (message: Message) => void;
+  'message:read': (receipt: ReadReceipt) => void;
   /** A notice was added to the user's list. */
   'notice:new': () => void;
 }

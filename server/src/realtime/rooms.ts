@@ -6,3 +6,7 @@ export function getUserRoom(userId: string): string {
 export function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }
+
+export function getConversationRoom(conversationId: string): string {
+  return `conversation:${conversationId}`;
+}

@@ -1,0 +1,160 @@
+import type { Conversation, ConversationsQuery } from '@luumo/contract/chat';
+import type { Page, Timestamp } from '@luumo/contract/common';
+import { getMediaPath } from '@luumo/contract/media';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import type { AppContext } from '../../context';
+import type { Database, Row } from '../../database/connection';
+import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { AppError } from '../../errors';
+import { getEffectiveStatus, isPubliclyViewable } from '../listings/visibility';
+import { selectBlockReason } from './blocks';
+import { listLastMessages } from './messages';
+import {
+  getReadOnlyReason,
+  selectCounterpartId,
+  type ConversationRestrictions,
+} from './participation';
+
+const LISTING_COLUMNS = [
+  'id',
+  'title',
+  'status',
+  'priceXaf',
+  'unit',
+  'coverKey',
+  'expiresAt',
+  'ownerSuspended',
+] as const;
+
+interface ConversationRow
+  extends Row<'conversations'>, Omit<ConversationRestrictions, 'listingStatus'> {
+  unreadCount: number;
+  counterpartId: string;
+  counterpartName: string;
+  counterpartHasPhone: boolean;
+  counterpartReadSequence: number | null;
+  sellerProfile: Pick<Row<'profiles'>, 'name' | 'logoKey'> | null;
+  listing: Pick<Row<'listings'>, (typeof LISTING_COLUMNS)[number]> | null;
+}
+
+function listConversationRows(
+  database: Database,
+  userId: string,
+  conversationIds: string[],
+): Promise<ConversationRow[]> {
+  return database
+    .selectFrom('conversations')
+    .innerJoin('conversationParticipants as viewer', 'viewer.conversationId', 'conversations.id')
+    .innerJoin('users', (join) => join.on('users.id', '=', selectCounterpartId(userId)))
+    .selectAll('conversations')
+    .select((eb) => [
+      'viewer.unreadCount',
+      'users.id as counterpartId',
+      'users.displayName as counterpartName',
+      'users.status as counterpartStatus',
+      eb('users.phone', 'is not', null).$castTo<boolean>().as('counterpartHasPhone'),
+      selectBlockReason(userId, eb.ref('users.id')).as('blockReason'),
+      eb
+        .selectFrom('conversationParticipants as counterpart')
+        .select('counterpart.readSequence')
+        .whereRef('counterpart.conversationId', '=', 'conversations.id')
+        .whereRef('counterpart.userId', '=', 'users.id')
+        .as('counterpartReadSequence'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('profiles')
+          .select(['name', 'logoKey'])
+          .whereRef('profiles.id', '=', 'conversations.sellerProfileId'),
+      ).as('sellerProfile'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('listings')
+          .select(LISTING_COLUMNS.map((column) => `listings.${column}` as const))
+          .whereRef('listings.id', '=', 'conversations.listingId'),
+      ).as('listing'),
+    ])
+    .where((eb) => eb('conversations.id', '=', eb.fn.any(eb.val(conversationIds))))
+    .where('viewer.userId', '=', userId)
+    .orderBy('viewer.lastActivityAt', 'desc')
+    .orderBy('conversations.id', 'desc')
+    .execute();
+}
+
+/** A seller appears under the profile that owns the listing, and a buyer under their own name. */
+function buildConversation(row: ConversationRow, now: Timestamp): Omit<Conversation, 'lastMessage'> {
+  const listing = row.listing && isPubliclyViewable(row.listing) ? row.listing : null;
+  const isSeller = row.counterpartId === row.sellerUserId;
+  const profile = isSeller ? row.sellerProfile : null;
+  return {
+    ...row,
+    listingTitle: listing?.title ?? row.listingTitle,
+    listing: listing && {
+      ...listing,
+      // Inside JSON, PostgreSQL writes an instant in its session's time zone.
+      status: getEffectiveStatus(
+        { status: listing.status, expiresAt: new Date(listing.expiresAt).toISOString() },
+        now,
+      ),
+      thumbnailUrl: getMediaPath(listing.coverKey, 'thumbnail.webp'),
+    },
+    counterpart: {
+      userId: row.counterpartId,
+      name: row.counterpartStatus === 'deleted' ? null : (profile?.name ?? row.counterpartName),
+      logoUrl: profile?.logoKey ? getMediaPath(profile.logoKey, 'thumbnail.webp') : null,
+      isSeller,
+      isBlocked: row.blockReason === 'blocked_by_you',
+      canCall: isSeller && row.counterpartHasPhone && listing !== null && !row.blockReason,
+      readSequence: row.counterpartReadSequence ?? 0,
+    },
+    readOnlyReason: getReadOnlyReason({ ...row, listingStatus: row.listing?.status ?? null }),
+  };
+}
+
+/** Returns the given conversations in inbox order, without those of other users. */
+async function loadConversations(
+  { database, clock }: AppContext,
+  userId: string,
+  conversationIds: string[],
+): Promise<Conversation[]> {
+  const rows = await listConversationRows(database, userId, conversationIds);
+  const lastMessages = await listLastMessages(database, rows);
+  return rows.map((row) => ({
+    ...buildConversation(row, clock.now()),
+    lastMessage: lastMessages.find(({ conversationId }) => conversationId === row.id) ?? null,
+  }));
+}
+
+export async function getConversation(
+  context: AppContext,
+  userId: string,
+  conversationId: string,
+): Promise<Conversation> {
+  const [conversation] = await loadConversations(context, userId, [conversationId]);
+  if (!conversation) throw new AppError('not_found');
+  return conversation;
+}
+
+export async function listConversations(
+  context: AppContext,
+  userId: string,
+  { cursor, listingId }: ConversationsQuery,
+): Promise<Page<Conversation>> {
+  let query = context.database
+    .selectFrom('conversationParticipants')
+    .select(['conversationId', 'lastActivityAt'])
+    .where('userId', '=', userId)
+    .where('lastActivityAt', 'is not', null)
+    .where(isOlderThanCursor('lastActivityAt', 'conversationId', cursor))
+    .orderBy('lastActivityAt', 'desc')
+    .orderBy('conversationId', 'desc')
+    .limit(PAGE_ROW_LIMIT);
+  if (listingId) {
+    query = query.where('conversationId', 'in', (eb) =>
+      eb.selectFrom('conversations').select('id').where('listingId', '=', listingId),
+    );
+  }
+  const page = buildPage(await query.execute(), (row) => [row.lastActivityAt, row.conversationId]);
+  const conversationIds = page.items.map(({ conversationId }) => conversationId);
+  return { ...page, items: await loadConversations(context, userId, conversationIds) };
+}
