@@ -23,7 +23,10 @@ export const messageSchema = z.object({
   offerQuantity: z.number().nullable(),
   offerUnit: z.string().nullable(),
   offerStatus: offerStatusSchema.nullable(),
-  answeredOfferId: z.string().nullable().describe('The offer that this message accepts or declines'),
+  answeredOfferId: z
+    .string()
+    .nullable()
+    .describe('The offer that this message accepts or declines'),
   createdAt: timestampSchema,
   readAt: timestampSchema.nullable(),
 });

@@ -1,5 +1,6 @@
 import type { Message, MessageCreate, ReadReceipt } from './chat';
 import type { ErrorResponse } from './errors';
+import type { NoticeEvent } from './notices';
 
 type Acknowledge<Result> = (response: Result | ErrorResponse) => void;
 
@@ -17,5 +18,5 @@ export interface ServerToClientEvents {
   'message:new': (message: Message) => void;
   'message:read': (receipt: ReadReceipt) => void;
   /** A notice was added to the user's list. */
-  'notice:new': () => void;
+  'notice:new': (event: NoticeEvent) => void;
 }

@@ -81,3 +81,7 @@ export function recordEvents(socket: Socket, eventName: string) {
   socket.on(eventName, (payload) => payloads.push(payload));
   return payloads;
 }
+
+export function waitForEvent(socket: Socket, eventName: string) {
+  return new Promise((resolve) => socket.once(eventName, resolve));
+}

@@ -82,7 +82,10 @@ function listConversationRows(
 }
 
 /** A seller appears under the profile that owns the listing, and a buyer under their own name. */
-function buildConversation(row: ConversationRow, now: Timestamp): Omit<Conversation, 'lastMessage'> {
+function buildConversation(
+  row: ConversationRow,
+  now: Timestamp,
+): Omit<Conversation, 'lastMessage'> {
   const listing = row.listing && isPubliclyViewable(row.listing) ? row.listing : null;
   const isSeller = row.counterpartId === row.sellerUserId;
   const profile = isSeller ? row.sellerProfile : null;

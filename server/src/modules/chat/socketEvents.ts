@@ -3,14 +3,14 @@ import { conversationReferenceSchema, messageCreateSchema } from '@luumo/contrac
 import type { AppContext } from '../../context';
 import { parsePayload, registerEventHandlers } from '../../realtime/events';
 import { getConversationRoom } from '../../realtime/rooms';
-import { assertParticipant } from './participation';
+import { getParticipants } from './participation';
 import { sendMessage } from './sendMessage';
 
 export function registerChatEvents(context: AppContext): void {
   registerEventHandlers(context, {
     'conversation:join': async (payload, { userId }, socket) => {
       const { conversationId } = parsePayload(conversationReferenceSchema, payload);
-      await assertParticipant(context.database, userId, conversationId);
+      await getParticipants(context.database, userId, conversationId);
       // A socket that closed during the query would stay in the room forever.
       if (socket.connected) await socket.join(getConversationRoom(conversationId));
       return { ok: true };

@@ -86,7 +86,13 @@ export async function deliverNotice(
 ): Promise<void> {
   const delivery = await findDelivery(context, noticeId);
   if (!delivery) return;
-  context.io.to(getUserRoom(delivery.userId)).emit('notice:new');
+  context.io
+    .to(getUserRoom(delivery.userId))
+    .emit('notice:new', {
+      id: delivery.id,
+      topic: delivery.topic,
+      subject: { type: delivery.subjectType, id: delivery.subjectId },
+    });
   await Promise.all(delivery.devices.map((device) => pushToDevice(context, delivery, device, 0)));
 }
 
