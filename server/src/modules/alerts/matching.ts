@@ -9,6 +9,7 @@ import type { JobPayloads } from '../../jobs/queue';
 import { subtractDuration } from '../../time';
 import { isPubliclyListed } from '../listings/visibility';
 import { createNotices } from '../notices/createNotice';
+import { filterMatchingSearches } from '../search/savedSearchMatching';
 
 const NOTICE_INTERVAL = { hours: 1 };
 
@@ -87,7 +88,7 @@ export async function matchSavedSearches(
   if (!listing) return;
 
   const candidates = await listCandidateSearches(database, listing, now);
-  const matches = candidates.filter(({ q, priceMin, priceMax }) => !q && !priceMin && !priceMax);
+  const matches = await filterMatchingSearches(context, listing, candidates);
   const searchIds = matches.map(({ id }) => id);
   if (searchIds.length === 0) return;
 
