@@ -12,7 +12,13 @@ const BACKGROUNDS = [
   { sky: '#E8E6F5', hill: '#C6D4C5', ground: '#B99672' },
 ] as const;
 
-function drawIcon(name: string, centerX: number, centerY: number, size: number, angle = 0): string {
+export function drawIcon(
+  name: string,
+  centerX: number,
+  centerY: number,
+  size: number,
+  angle = 0,
+): string {
   const icon = iconSet.icons[name];
   if (!icon) throw new Error(`The illustration set has no icon named ${name}`);
   const offset = -ICON_GRID_SIZE / 2;
