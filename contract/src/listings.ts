@@ -10,6 +10,7 @@ import { EXTRA_PHOTO_LIMIT } from './pricing';
 import { regionSchema } from './regions';
 import { REPORT_REASONS } from './reports';
 import { multilineTextSchema, singleLineTextSchema } from './text';
+import { latitudeSchema, longitudeSchema } from './towns';
 
 export const MAX_TITLE_LENGTH = 80;
 
@@ -31,8 +32,8 @@ export const listingFieldsSchema = z.object({
   unitWeightKg: allowBlank(unitWeightSchema),
   region: regionSchema,
   town: singleLineTextSchema.min(1, 'town_unknown').max(60, 'town_unknown'),
-  lat: z.number().min(1.6, 'map_point_invalid').max(13.1, 'map_point_invalid').nullable(),
-  lng: z.number().min(8.4, 'map_point_invalid').max(16.3, 'map_point_invalid').nullable(),
+  lat: latitudeSchema.nullable(),
+  lng: longitudeSchema.nullable(),
   photos: z
     .array(storageKeySchema, 'photo_required')
     .min(1, 'photo_required')

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { REGIONS, type Region } from './regions';
 import { foldText } from './text';
 import { TOWN_TABLE } from './townTable';
@@ -11,6 +13,15 @@ export interface Town extends Coordinates {
   name: string;
   region: Region;
 }
+
+export const latitudeSchema = z
+  .number()
+  .min(1.6, 'map_point_invalid')
+  .max(13.1, 'map_point_invalid');
+export const longitudeSchema = z
+  .number()
+  .min(8.4, 'map_point_invalid')
+  .max(16.3, 'map_point_invalid');
 
 const KILOMETRES_PER_DEGREE = 111.2;
 
@@ -40,4 +51,14 @@ export function findNearestTown(origin: Coordinates): Town {
   return TOWNS.reduce((nearest, town) =>
     getDistanceKm(origin, town) < getDistanceKm(origin, nearest) ? town : nearest,
   );
+}
+
+/** Tests the bounding box, which also covers parts of the neighbouring countries. */
+export function isInCameroon({ lat, lng }: Coordinates): boolean {
+  return latitudeSchema.safeParse(lat).success && longitudeSchema.safeParse(lng).success;
+}
+
+/** Two decimals are about 1 km; a map point is often a home. */
+export function roundCoordinate(degrees: number | null): number | null {
+  return degrees === null ? null : Math.round(degrees * 100) / 100;
 }

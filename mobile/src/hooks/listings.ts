@@ -1,5 +1,5 @@
 import type { Page } from '@luumo/contract/common';
-import type { Listing, ListingDraft, OwnListing, OwnListingsQuery } from '@luumo/contract/listings';
+import type { Listing, OwnListing, OwnListingsQuery } from '@luumo/contract/listings';
 import {
   useMutation,
   useQuery,
@@ -10,14 +10,12 @@ import {
 import {
   deleteListing,
   fetchListing,
-  fetchListingDraft,
   fetchOwnListings,
   renewListing,
   updateListing,
 } from '../services/listings';
 import { queryClient } from '../services/queryClient';
 import { usePagedQuery, type PagedQuery } from './paging';
-import { useUser } from './session';
 
 export function useListing(id: string): UseQueryResult<Listing> {
   return useQuery({ queryKey: ['listings', 'detail', id], queryFn: () => fetchListing(id) });
@@ -30,15 +28,6 @@ export function useOwnListings(group: OwnListingsQuery['group']): PagedQuery<Pag
   });
 }
 
-export function useListingDraft(): UseQueryResult<ListingDraft | null> {
-  const userId = useUser()?.id;
-  return useQuery({
-    queryKey: ['listings', 'draft', userId],
-    queryFn: fetchListingDraft,
-    enabled: userId !== undefined,
-  });
-}
-
 export function invalidateListings(): void {
   void queryClient.invalidateQueries({ queryKey: ['listings'] });
 }
@@ -48,7 +37,7 @@ export function cacheSavedListing(listing: Listing): void {
   invalidateListings();
 }
 
-export type LifecycleAction = 'markSold' | 'undoSold' | 'renew';
+type LifecycleAction = 'markSold' | 'undoSold' | 'renew';
 
 export function useLifecycleAction(id: string): UseMutationResult<Listing, Error, LifecycleAction> {
   return useMutation({

@@ -7,6 +7,7 @@ import type {
   OwnListing,
   OwnListingsQuery,
 } from '@luumo/contract/listings';
+import type { TitleMatch } from '@luumo/contract/search';
 
 import { httpClient } from './httpClient';
 
@@ -47,4 +48,8 @@ export async function fetchListingDraft(): Promise<ListingDraft | null> {
 
 export async function reserveListingDraft(id: string): Promise<ListingDraft> {
   return (await httpClient.put<ListingDraft>('/me/listing-draft', { id })).data;
+}
+
+export async function fetchTitleMatch(title: string): Promise<TitleMatch> {
+  return (await httpClient.get<TitleMatch>('/products/match', { params: { title } })).data;
 }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { ListingFields, ListingUpdate } from '@luumo/contract/listings';
+import { getUnitKey } from '@luumo/contract/units';
 
 import type { AppContext } from '../../context';
 import type { Row, Transaction } from '../../database/connection';
@@ -9,7 +10,7 @@ import { lockActiveUser, lockUser } from '../accounts/users';
 import { setAttachments } from '../media/attachments';
 import { getPhotoKeys, saveListingContent } from './content';
 import { applyOwnerStatus } from './lifecycle';
-import { lockOwnListing } from './ownListings';
+import { lockPublishedListing } from './ownListings';
 
 async function applyContentChanges(
   transaction: Transaction,
@@ -24,7 +25,9 @@ async function applyContentChanges(
   const next = { ...previous, ...changes };
   await saveListingContent(transaction, listing, next);
 
-  const isSameUnit = next.unit === previous.unit && next.unitWeightKg === previous.unitWeightKg;
+  const isSameUnit =
+    getUnitKey(next.unit) === getUnitKey(previous.unit) &&
+    next.unitWeightKg === previous.unitWeightKg;
   if (isSameUnit && next.priceXaf < previous.priceXaf) {
     await enqueueJob(transaction, 'notify_price_drop', {
       listingId,
@@ -48,7 +51,7 @@ export async function editListing(
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await lockActiveUser(transaction, userId);
-    const listing = await lockOwnListing(transaction, userId, listingId);
+    const listing = await lockPublishedListing(transaction, userId, listingId);
     if (Object.keys(changes).length > 0) await applyContentChanges(transaction, listing, changes);
     if (status) await applyOwnerStatus(transaction, listing, status, clock.now());
   });
@@ -61,7 +64,7 @@ export async function deleteListing(
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
-    await lockOwnListing(transaction, userId, listingId);
+    await lockPublishedListing(transaction, userId, listingId);
     await setAttachments(transaction, { targetType: 'listing', targetId: listingId }, []);
     await transaction.deleteFrom('listings').where('id', '=', listingId).execute();
   });

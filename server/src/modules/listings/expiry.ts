@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context';
 import { addDuration } from '../../time';
-import { createNotice } from '../notices/createNotice';
+import { createNotices } from '../notices/createNotice';
 
 const WARNING_DAYS = 3;
 
@@ -26,8 +26,9 @@ export async function warnOfExpiry({ database, clock }: AppContext): Promise<voi
       .returning(['id', 'userId', 'title'])
       .execute();
 
-    for (const { id, userId, title } of listings) {
-      await createNotice(transaction, {
+    await createNotices(
+      transaction,
+      listings.map(({ id, userId, title }) => ({
         userId,
         topic: 'listings',
         kind: 'listing_expiring',
@@ -43,7 +44,7 @@ export async function warnOfExpiry({ database, clock }: AppContext): Promise<voi
             body: `“${title}” expires within ${WARNING_DAYS} days.`,
           },
         },
-      });
-    }
+      })),
+    );
   });
 }

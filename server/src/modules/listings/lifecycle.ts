@@ -6,7 +6,8 @@ import type { AppContext } from '../../context';
 import type { Row, Transaction } from '../../database/connection';
 import { AppError } from '../../errors';
 import { addDuration } from '../../time';
-import { lockOwnListing } from './ownListings';
+import { lockActiveUser } from '../accounts/users';
+import { lockPublishedListing } from './ownListings';
 import { getEffectiveStatus } from './visibility';
 
 /** The statuses from which an owner may request each status. A repeat of the request succeeds. */
@@ -37,7 +38,8 @@ export async function renewListing(
   listingId: string,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
-    const listing = await lockOwnListing(transaction, userId, listingId);
+    await lockActiveUser(transaction, userId);
+    const listing = await lockPublishedListing(transaction, userId, listingId);
     const now = clock.now();
     const status = getEffectiveStatus(listing, now);
     const isRepeat = status === 'active' && listing.freeRenewalUsed;

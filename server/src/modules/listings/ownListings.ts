@@ -26,6 +26,17 @@ export async function lockOwnListing(
   return listing;
 }
 
+/** A draft only holds paid options, so it cannot be edited, renewed or deleted. */
+export async function lockPublishedListing(
+  transaction: Transaction,
+  userId: string,
+  listingId: string,
+): Promise<Row<'listings'>> {
+  const listing = await lockOwnListing(transaction, userId, listingId);
+  if (listing.status === 'draft') throw new AppError('not_found');
+  return listing;
+}
+
 /** Lists the active profile's listings. Hidden ones are in the active group, where the owner looks. */
 export async function listOwnListings(
   { database, clock }: AppContext,

@@ -16,11 +16,15 @@ export function createViewCounter({ database, logger }: AppContext): ViewCounter
   async function flushCounts(): Promise<void> {
     if (pendingCounts.size === 0) return;
     const counts = pendingCounts;
+    const listingIds = [...counts.keys()];
     pendingCounts = new Map();
+    // Waiting for a locked row could deadlock with a request, so its pending views are dropped.
     await sql`
       UPDATE listings SET view_count = view_count + views.count
-      FROM unnest(${[...counts.keys()]}::uuid[], ${[...counts.values()]}::int[]) AS views (id, count)
-      WHERE listings.id = views.id
+      FROM unnest(${listingIds}::uuid[], ${[...counts.values()]}::int[]) AS views (id, count)
+      WHERE listings.id = views.id AND listings.id IN (
+        SELECT id FROM listings WHERE id = ANY(${listingIds}::uuid[]) FOR NO KEY UPDATE SKIP LOCKED
+      )
     `
       .execute(database)
       .catch((error: unknown) => {

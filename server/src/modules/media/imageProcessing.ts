@@ -1,5 +1,5 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PIXELS, MAX_UPLOAD_PIXELS } from '@luumo/contract/limits';
-import type { ImageVariant } from '@luumo/contract/media';
+import { isHeic, type ImageVariant } from '@luumo/contract/media';
 import sharp, { type Sharp } from 'sharp';
 
 import { AppError } from '../../errors';
@@ -12,11 +12,11 @@ const PREVIEW_SIDE_PIXELS = 800;
 sharp.cache(false);
 
 async function decodeImage(content: Buffer): Promise<Sharp> {
-  const { format, compression, width, height } = await sharp(content, {
+  if (isHeic(content)) throw new AppError('upload_heic');
+  const { format, width, height } = await sharp(content, {
     limitInputPixels: false,
   }).metadata();
   if (!ACCEPTED_FORMATS.includes(format)) throw new AppError('upload_not_image');
-  if (compression === 'hevc') throw new AppError('upload_heic');
   if (width * height > MAX_UPLOAD_PIXELS) throw new AppError('upload_too_many_pixels');
 
   // Phone cameras write JPEGs that raise harmless decoder warnings.

@@ -10,7 +10,7 @@ import { enqueueJob } from '../../jobs/queue';
 import { subtractDuration } from '../../time';
 import { lockActiveUser } from '../accounts/users';
 import { consumeRateLimit } from '../rateLimits/rateLimits';
-import { writeImageFiles } from './imageFiles';
+import { deleteImageFiles, writeImageFiles } from './imageFiles';
 import { createImageVariants } from './imageProcessing';
 
 const UNATTACHED_RETENTION_DAYS = 7;
@@ -48,15 +48,20 @@ export async function storeUpload(
   content: Buffer,
 ): Promise<Upload> {
   const { storageKey, isStored } = await reserveUpload(context, userId, id);
-  if (!isStored) {
-    await writeImageFiles(context, storageKey, await createImageVariants(content));
-    await context.database
-      .updateTable('uploads')
-      .set({ isStored: true })
-      .where('id', '=', id)
-      .execute();
-  }
-  return { storageKey };
+  if (isStored) return { storageKey };
+
+  await writeImageFiles(context, storageKey, await createImageVariants(content));
+  const upload = await context.database
+    .updateTable('uploads')
+    .set({ isStored: true })
+    .where('storageKey', '=', storageKey)
+    .returning('storageKey')
+    .executeTakeFirst();
+  if (upload) return upload;
+
+  // An account deletion or the sweep removed the row while the files were being written.
+  await deleteImageFiles(context, { storageKey });
+  throw new AppError('upload_not_found');
 }
 
 export async function deleteUnattachedUploads({ database, clock }: AppContext): Promise<void> {

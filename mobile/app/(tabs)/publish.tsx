@@ -1,0 +1,1 @@
+export { PublishScreen as default } from '../../src/screens/publish/PublishScreen';
