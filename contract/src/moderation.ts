@@ -73,7 +73,7 @@ export const staffActionSchema = z.object({
   moderatorName: z.string().nullable().describe('Null for the admin command or a deleted account'),
   isAdminCommand: z.boolean(),
   affectedUserName: z.string().nullable().describe('Null for a deleted account'),
-  targetId: z.string(),
+  targetId: z.string().nullable(),
   targetName: z.string().nullable().describe('The title of a listing or the name of a profile'),
   reason: reportReasonSchema.nullable(),
   canUndo: z.boolean(),

@@ -9,7 +9,7 @@ CREATE TABLE report_cases (
   status text NOT NULL CHECK (status IN ('open', 'actioned', 'dismissed')),
   created_at timestamptz NOT NULL
 );
-CREATE UNIQUE INDEX ON report_cases (target_id, target_type) WHERE status = 'open';
+CREATE UNIQUE INDEX ON report_cases (target_id, target_type, author_id) WHERE status = 'open';
 CREATE INDEX ON report_cases (created_at, id) INCLUDE (author_id) WHERE status = 'open';
 CREATE INDEX ON report_cases (author_id, target_id);
 
@@ -33,15 +33,17 @@ CREATE TABLE listing_pauses (
   previous_status text NOT NULL
 );
 
--- The audit log. It holds ids and codes only, so account deletion leaves it unchanged.
+-- The audit log. It holds ids and codes, and no text.
 CREATE TABLE staff_actions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   -- Null for the admin command.
   moderator_id uuid REFERENCES users,
   kind text NOT NULL,
-  affected_user_id uuid NOT NULL REFERENCES users,
+  -- Null if no account is affected, as with an anonymised order.
+  affected_user_id uuid REFERENCES users,
   -- A listing, user, message, banner, profile or order, according to kind.
-  target_id uuid NOT NULL,
+  -- Null for a suspension lifted from an address that has no account.
+  target_id uuid,
   case_id uuid REFERENCES report_cases,
   reason text,
   created_at timestamptz NOT NULL,

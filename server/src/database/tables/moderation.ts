@@ -31,8 +31,8 @@ export interface ModerationTables {
     id: Generated<string>;
     moderatorId: string | null;
     kind: StaffActionKind;
-    affectedUserId: string;
-    targetId: string;
+    affectedUserId: string | null;
+    targetId: string | null;
     caseId: string | null;
     reason: ReportReason | null;
     createdAt: Timestamp;

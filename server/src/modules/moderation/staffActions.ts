@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Timestamp } from '@luumo/contract/common';
+import type { SanctionKind } from '@luumo/contract/moderation';
 import type { Insertable } from 'kysely';
 
 import type { AppContext } from '../../context';
@@ -26,6 +27,20 @@ export async function logStaffAction(
     .execute();
 }
 
+/** Several cases can end in the same sanction on one target. Lifting it undoes them all. */
+export async function markSanctionsUndone(
+  transaction: Transaction,
+  sanction: { kind: SanctionKind; affectedUserId: string; targetId: string },
+  now: Timestamp,
+): Promise<void> {
+  await transaction
+    .updateTable('staffActions')
+    .set({ undoneAt: now })
+    .where((eb) => eb.and(sanction))
+    .where('undoneAt', 'is', null)
+    .execute();
+}
+
 /**
  * Runs `applyAction` and logs it in one transaction, which holds the affected user's lock.
  * A repeat with the same `id` changes nothing.
@@ -37,7 +52,7 @@ export async function runStaffAction(
 ): Promise<void> {
   if (action.moderatorId === action.affectedUserId) throw new AppError('own_case');
   await database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, action.affectedUserId);
+    if (action.affectedUserId) await lockUser(transaction, action.affectedUserId);
     await acquireAdvisoryLock(transaction, id);
     const existing = await transaction
       .selectFrom('staffActions')
