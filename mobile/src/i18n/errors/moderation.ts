@@ -13,7 +13,7 @@ export const moderationErrors: MessageTable<keyof typeof MODERATION_ERRORS> = {
     en: 'You have already reported this. A moderator will review it.',
   },
   own_case: {
-    fr: 'Ce dossier vous concerne : un autre modérateur doit le traiter.',
+    fr: 'Ce dossier vous concerne : un autre modérateur doit le traiter.',
     en: 'This case involves you, so another moderator must decide it.',
   },
   case_already_decided: {
@@ -21,7 +21,7 @@ export const moderationErrors: MessageTable<keyof typeof MODERATION_ERRORS> = {
     en: 'This case has already been decided. The decision is in the history.',
   },
   no_listing_to_hide: {
-    fr: 'L’annonce a été supprimée : il n’y a plus rien à masquer.',
+    fr: 'L’annonce a été supprimée : il n’y a plus rien à masquer.',
     en: 'The listing was deleted, so there is nothing to hide.',
   },
   action_already_undone: {
@@ -29,7 +29,7 @@ export const moderationErrors: MessageTable<keyof typeof MODERATION_ERRORS> = {
     en: 'This decision has already been undone.',
   },
   action_not_undoable: {
-    fr: 'Impossible d’annuler : l’annonce ou le compte n’existe plus.',
+    fr: 'Impossible d’annuler : l’annonce ou le compte n’existe plus.',
     en: 'This cannot be undone: the listing or account no longer exists.',
   },
 };

@@ -26,7 +26,7 @@ function buildReviewNotice({ id, title }: NoticeListing): NoticeContent {
     text: {
       fr: {
         title: 'Votre annonce est en cours d’examen',
-        body: `« ${title} » est masquée après plusieurs signalements. Si elle respecte les règles, elle reviendra avec les jours perdus.`,
+        body: `«\u00a0${title}\u00a0» est masquée après plusieurs signalements. Si elle respecte les règles, elle reviendra avec les jours perdus.`,
       },
       en: {
         title: 'Your listing is under review',
@@ -45,7 +45,7 @@ export function buildHidingNotice(listing: NoticeListing, reason: HiddenReason):
     text: {
       fr: {
         title: 'Votre annonce a été masquée',
-        body: `Un modérateur a masqué « ${listing.title} ». Motif : ${reasonName.fr}.`,
+        body: `Un modérateur a masqué «\u00a0${listing.title}\u00a0». Motif\u00a0: ${reasonName.fr}.`,
       },
       en: {
         title: 'Your listing was hidden',
@@ -62,7 +62,7 @@ export function buildRestorationNotice({ id, title }: NoticeListing): NoticeCont
     text: {
       fr: {
         title: 'Votre annonce est rétablie',
-        body: `« ${title} » n’est plus masquée. Les jours perdus vous sont rendus.`,
+        body: `«\u00a0${title}\u00a0» n’est plus masquée. Les jours perdus vous sont rendus.`,
       },
       en: {
         title: 'Your listing is restored',
@@ -80,7 +80,7 @@ export function buildSuspensionNotice(reason: ReportReason): NoticeContent {
     text: {
       fr: {
         title: 'Votre compte est suspendu',
-        body: `Vous ne pouvez plus publier ni envoyer de messages. Motif : ${reasonName.fr}.`,
+        body: `Vous ne pouvez plus publier ni envoyer de messages. Motif\u00a0: ${reasonName.fr}.`,
       },
       en: {
         title: 'Your account is suspended',
@@ -126,6 +126,25 @@ export const REPORTER_NOTICES: Record<'actioned' | 'dismissed', NoticeContent> =
         title: 'Your report was reviewed',
         body: 'A moderator closed it with no further action. Thank you for telling us.',
       },
+    },
+  },
+};
+
+export const ROLE_NOTICES: Record<Row<'users'>['role'], NoticeContent> = {
+  moderator: {
+    kind: 'moderator_granted',
+    subject: ACCOUNT_SUBJECT,
+    text: {
+      fr: { title: 'Vous avez accès à la modération', body: 'Ouvrez-la depuis votre compte.' },
+      en: { title: 'You are now a moderator', body: 'Open Moderation from your account.' },
+    },
+  },
+  user: {
+    kind: 'moderator_revoked',
+    subject: ACCOUNT_SUBJECT,
+    text: {
+      fr: { title: 'Votre accès à la modération a pris fin', body: 'Votre compte reste ouvert.' },
+      en: { title: 'You are no longer a moderator', body: 'Your account stays open.' },
     },
   },
 };

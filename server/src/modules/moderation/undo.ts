@@ -38,7 +38,7 @@ export async function undoSanction(
     .selectAll()
     .where('id', '=', actionId)
     .executeTakeFirstOrThrow(() => new AppError('not_found'));
-  if ((kind !== 'hide_listing' && kind !== 'suspend_user') || !affectedUserId) {
+  if ((kind !== 'hide_listing' && kind !== 'suspend_user') || !affectedUserId || !targetId) {
     throw new AppError('action_not_undoable');
   }
 
