@@ -1,8 +1,4 @@
-import {
-  logStaffAction,
-  markSanctionsUndone,
-  type StaffContext,
-} from '../modules/moderation/staffActions';
+import { logStaffAction, type StaffContext } from '../modules/moderation/staffActions';
 import { clearSuspendedAddress, liftSuspension } from '../modules/moderation/suspension';
 import { CommandError } from './commandError';
 
@@ -26,12 +22,12 @@ export async function liftAddressSuspension(
     }
 
     const now = clock.now();
-    const target = user && { affectedUserId: user.id, targetId: user.id };
-    if (target) {
-      await markSanctionsUndone(transaction, { ...target, kind: 'suspend_user' }, now);
-      await liftSuspension(transaction, target.affectedUserId, now);
-    }
-    await logStaffAction(transaction, { ...target, kind: 'lift_suspension' }, now);
+    if (user) await liftSuspension(transaction, user.id, now);
+    await logStaffAction(
+      transaction,
+      { kind: 'lift_suspension', affectedUserId: user?.id, targetId: user?.id },
+      now,
+    );
   });
   return `${email} is no longer suspended.`;
 }

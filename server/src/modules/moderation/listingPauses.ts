@@ -1,5 +1,5 @@
 import type { Timestamp } from '@luumo/contract/common';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 
 import type { Row, Transaction } from '../../database/connection';
 
@@ -36,10 +36,14 @@ export async function pauseUserListings(
 }
 
 /** Moves a deadline by the length of the pause, unless it had passed before the pause. */
-function postponeDeadline(column: string, now: Timestamp): RawBuilder<Timestamp> {
-  const deadline = sql.ref(column);
-  const pauseLength = sql`make_interval(secs => extract(epoch FROM ${now} - paused_at))`;
-  return sql`CASE WHEN ${deadline} > paused_at THEN ${deadline} + ${pauseLength} ELSE ${deadline} END`;
+export function addPauseLength(
+  deadlineColumn: string,
+  pausedAt: Expression<unknown>,
+  now: Timestamp,
+): RawBuilder<Timestamp> {
+  const deadline = sql.ref(deadlineColumn);
+  const pauseLength = sql`make_interval(secs => extract(epoch FROM ${now} - ${pausedAt}))`;
+  return sql`${deadline} + CASE WHEN ${deadline} > ${pausedAt} THEN ${pauseLength} ELSE '0' END`;
 }
 
 /** Gives back the days lost by each of the user's listings that nothing keeps from view any more. */
@@ -63,8 +67,8 @@ export async function resumeUserListings(
     .from('endedPauses')
     .set({
       status: sql`CASE WHEN status = 'expired' AND expires_at > paused_at THEN 'active' ELSE status END`,
-      expiresAt: postponeDeadline('expiresAt', now),
-      priorityUntil: postponeDeadline('priorityUntil', now),
+      expiresAt: addPauseLength('expiresAt', sql.ref('pausedAt'), now),
+      priorityUntil: addPauseLength('priorityUntil', sql.ref('pausedAt'), now),
     })
     .whereRef('listings.id', '=', 'endedPauses.listingId')
     .execute();

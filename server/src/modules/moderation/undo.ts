@@ -48,12 +48,12 @@ export async function undoSanction(
     async (transaction, now) => {
       await assertNotReporter(transaction, moderatorId, caseId);
       await assertNotUndone(transaction, actionId);
-      await markSanctionsUndone(transaction, { kind, affectedUserId, targetId }, now);
 
       if (kind === 'hide_listing') {
         const listing = await lockListing(transaction, affectedUserId, targetId);
         if (listing?.status !== 'hidden') throw new AppError('action_not_undoable');
         await restoreListing(transaction, listing, now);
+        await markSanctionsUndone(transaction, { kind, affectedUserId, targetId }, now);
       } else {
         const email = await findEmail(transaction, affectedUserId);
         if (email === null) throw new AppError('action_not_undoable');
