@@ -1,0 +1,14 @@
+import type { Account } from '../../../dev/apiClient';
+
+export async function getListing({ api }: Account, listingId: string) {
+  return (await api.get(`/listings/${listingId}`)).data;
+}
+
+export async function getUser({ api }: Account) {
+  return (await api.get('/me')).data;
+}
+
+/** Newest first, in English. */
+export async function getNotices({ api }: Account) {
+  return (await api.get('/notices', { headers: { 'accept-language': 'en' } })).data.items;
+}
