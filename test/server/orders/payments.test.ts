@@ -7,23 +7,20 @@ import { describe, expect } from 'vitest';
 import { createAccount } from '../../support/accounts';
 import {
   answerOrder,
+  createPendingOrder,
   getBalance,
   getLedger,
   getOrder,
   getPayment,
+  getPaymentsFrom,
   placeOrder,
   waitForOrderStatus,
 } from '../../support/credits';
 import { test } from '../../support/serverTest';
 
 describe.for(OPERATORS)('%s', (operator) => {
-  async function createPendingOrder(stack) {
-    const account = await createAccount(stack);
-    return { account, order: await placeOrder(account, { operator }) };
-  }
-
   test('an accepted request leaves the order pending and prompts the payer', async ({ stack }) => {
-    const { order } = await createPendingOrder(stack);
+    const order = await placeOrder(await createAccount(stack), { operator });
     expect(order.status).toBe('pending');
     expect(getPayment(stack, order)).toMatchObject({
       operator,
@@ -33,7 +30,7 @@ describe.for(OPERATORS)('%s', (operator) => {
   });
 
   test('a paid order stores the receipt id and the settlement time', async ({ stack }) => {
-    const { account, order } = await createPendingOrder(stack);
+    const { account, order } = await createPendingOrder(stack, operator);
     await answerOrder(stack, order, 'succeeded');
     expect(await waitForOrderStatus(account, order.id, 'succeeded')).toMatchObject({
       receiptId: getPayment(stack, order).receiptId,
@@ -42,14 +39,14 @@ describe.for(OPERATORS)('%s', (operator) => {
   });
 
   test('a declined payment fails the order and adds no credits', async ({ stack }) => {
-    const { account, order } = await createPendingOrder(stack);
+    const { account, order } = await createPendingOrder(stack, operator);
     await answerOrder(stack, order, 'failed');
     expect((await waitForOrderStatus(account, order.id, 'failed')).failureReason).toBe('declined');
     expect(await getLedger(account)).toMatchObject({ balance: 0, items: [] });
   });
 
   test('ten success callbacks and a status check at once add one ledger row', async ({ stack }) => {
-    const { account, order } = await createPendingOrder(stack);
+    const { account, order } = await createPendingOrder(stack, operator);
     await Promise.all([
       answerOrder(stack, order, 'succeeded', 10),
       recheckOrder(stack.app.context, order.id),
@@ -67,20 +64,18 @@ describe.for(OPERATORS)('%s', (operator) => {
     const order = await placeOrder(account, fields);
 
     expect((await account.api.get('/orders')).data.items).toEqual([order]);
-    expect(
-      stack.standIns.payments.filter(({ payerPhone }) => payerPhone === order.payerPhone),
-    ).toHaveLength(1);
+    expect(getPaymentsFrom(stack, order.payerPhone)).toHaveLength(1);
   });
 
   test('a payment with no callback is credited by polling', async ({ stack }) => {
-    const { account, order } = await createPendingOrder(stack);
+    const { account, order } = await createPendingOrder(stack, operator);
     await answerOrder(stack, order, 'succeeded', 0);
     await waitForOrderStatus(account, order.id, 'succeeded');
     expect(await getLedger(account)).toMatchObject({ balance: 50, items: [{ delta: 50 }] });
   });
 
   test('a payment in minute 12 is credited once', async ({ stack }) => {
-    const { account, order } = await createPendingOrder(stack);
+    const { account, order } = await createPendingOrder(stack, operator);
     await stack.advanceTime({ minutes: 11 });
     expect((await getOrder(account, order.id)).status).toBe('expired');
 
@@ -92,7 +87,7 @@ describe.for(OPERATORS)('%s', (operator) => {
   });
 
   test('success outlasts a failure notice and the expiry sweep', async ({ stack }) => {
-    const { account, order } = await createPendingOrder(stack);
+    const { account, order } = await createPendingOrder(stack, operator);
     await answerOrder(stack, order, 'succeeded');
     const settledOrder = await waitForOrderStatus(account, order.id, 'succeeded');
 
@@ -103,7 +98,7 @@ describe.for(OPERATORS)('%s', (operator) => {
   });
 
   test('a payment that the operator first reported as failed is credited', async ({ stack }) => {
-    const { account, order } = await createPendingOrder(stack);
+    const { account, order } = await createPendingOrder(stack, operator);
     await answerOrder(stack, order, 'failed');
     await waitForOrderStatus(account, order.id, 'failed');
     await answerOrder(stack, order, 'succeeded');
@@ -111,7 +106,7 @@ describe.for(OPERATORS)('%s', (operator) => {
   });
 
   test('a payment of another amount adds no credits', async ({ stack }) => {
-    const { account, order } = await createPendingOrder(stack);
+    const { account, order } = await createPendingOrder(stack, operator);
     getPayment(stack, order).amountXaf = 50;
     await answerOrder(stack, order, 'succeeded');
     const { failureReason } = await waitForOrderStatus(account, order.id, 'failed');

@@ -67,7 +67,8 @@ function parsePaymentResult(json: unknown, expectedCurrency: string): PaymentRes
   if (FAILED_STATUSES.includes(status)) {
     return { status: 'failed', reason: FAILURE_REASONS[reason] ?? 'unspecified', code: reason };
   }
-  if (status !== 'SUCCESSFUL') return { status: 'pending' };
+  // A success without an amount cannot be compared with the order, so polling continues.
+  if (status !== 'SUCCESSFUL' || amount === '') return { status: 'pending' };
   if (currency !== expectedCurrency) {
     return { status: 'failed', reason: 'amount_mismatch', code: currency };
   }

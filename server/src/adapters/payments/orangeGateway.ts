@@ -56,7 +56,7 @@ function findFailureReason(message: string): FailureReason | undefined {
 function parsePaymentResult(json: unknown): PaymentResult {
   const { status, amount, txnid, inittxnmessage, confirmtxnmessage } =
     paymentSchema.parse(json).data;
-  if (SUCCEEDED_STATUSES.includes(status)) {
+  if (SUCCEEDED_STATUSES.includes(status) && amount !== '') {
     return { status: 'succeeded', amountXaf: Number(amount), receiptId: txnid || null };
   }
   const statusReason = REASONS_BY_STATUS[status];
