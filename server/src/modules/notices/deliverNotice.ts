@@ -86,13 +86,11 @@ export async function deliverNotice(
 ): Promise<void> {
   const delivery = await findDelivery(context, noticeId);
   if (!delivery) return;
-  context.io
-    .to(getUserRoom(delivery.userId))
-    .emit('notice:new', {
-      id: delivery.id,
-      topic: delivery.topic,
-      subject: { type: delivery.subjectType, id: delivery.subjectId },
-    });
+  context.io.to(getUserRoom(delivery.userId)).emit('notice:new', {
+    id: delivery.id,
+    topic: delivery.topic,
+    subject: { type: delivery.subjectType, id: delivery.subjectId },
+  });
   await Promise.all(delivery.devices.map((device) => pushToDevice(context, delivery, device, 0)));
 }
 

@@ -1,0 +1,64 @@
+import { expect } from '@playwright/test';
+
+import { createAccount } from '../support/accounts';
+import { test } from '../support/browserTest';
+import { publishListing, uploadPhotos } from '../support/listings';
+import { checkScreen, getVisibleText, pressButton } from '../support/screens';
+
+test('the gallery opens full screen at the visible photo', async ({ stack, openApp }) => {
+  const seller = await createAccount(stack);
+  const { id } = await publishListing(seller, { photos: await uploadPhotos(seller, 3) });
+  const page = await openApp(`/ad/${id}`);
+  await pressButton(page, 'Next photo');
+  await expect(getVisibleText(page, '2 / 3')).toBeVisible();
+  await checkScreen(page, 'listing');
+
+  await pressButton(page, 'Photo 2 of 3');
+
+  await expect(
+    page.getByRole('dialog').getByRole('img', { name: 'Photo 2 of 3' }).last(),
+  ).toBeInViewport();
+  await checkScreen(page, 'listing-viewer');
+});
+
+test('without a map, a listing with a point links to the map app', async ({ stack, openApp }) => {
+  const { id } = await publishListing(await createAccount(stack), { lat: 4.05, lng: 9.7 });
+  const page = await openApp(`/ad/${id}`);
+  await expect(page.getByRole('link', { name: 'Open in maps' })).toContainText('Douala');
+});
+
+test('the owner marks a listing sold and undoes it', async ({ stack, openApp }) => {
+  const account = await createAccount(stack);
+  const { id } = await publishListing(account);
+  const page = await openApp(`/ad/${id}`, { account });
+  await pressButton(page, 'Mark sold');
+  await checkScreen(page, 'listing-mark-sold');
+  await pressButton(page, 'Yes, it is sold');
+  await expect(getVisibleText(page, 'no longer appears in searches')).toBeVisible();
+  await pressButton(page, 'Put back on sale');
+  await expect(page.getByRole('button', { name: 'Boost' })).toBeVisible();
+  await checkScreen(page, 'listing-owner');
+});
+
+test('a renewed listing returns to Active ads', async ({ stack, openApp }) => {
+  const account = await createAccount(stack);
+  const { title } = await publishListing(account);
+  await stack.advanceTime({ days: 31 });
+  const page = await openApp('/account?tab=inactive', { account });
+  await expect(page.getByRole('link', { name: title })).toContainText('Expired on');
+  await checkScreen(page, 'own-listings-expired');
+  await pressButton(page, 'Renew for free');
+  await expect(getVisibleText(page, 'Nothing expired or sold')).toBeVisible();
+  await page.getByRole('tab', { name: 'Active ads' }).click();
+  await expect(page.getByRole('link', { name: title })).toContainText('Expires on');
+});
+
+test('the owner deletes a listing', async ({ stack, openApp }) => {
+  const account = await createAccount(stack);
+  const { id } = await publishListing(account);
+  const page = await openApp(`/ad/${id}`, { account });
+  await pressButton(page, 'Delete listing');
+  await checkScreen(page, 'listing-delete');
+  await pressButton(page, 'Delete');
+  await expect(getVisibleText(page, 'No active ads')).toBeVisible();
+});
