@@ -10,6 +10,7 @@ import {
 import type { AppContext } from '../../context';
 import { getViewer } from '../../http/access';
 import type { HttpServer } from '../../http/httpServer';
+import { getOwnRating, rateSeller } from './ownRating';
 import { getSeller, listSellerListings, listSellerRatings } from './sellerPage';
 
 export function registerSellerRoutes(server: HttpServer, context: AppContext): void {
@@ -41,5 +42,23 @@ export function registerSellerRoutes(server: HttpServer, context: AppContext): v
       response: { 200: createPageSchema(ratingSchema) },
     },
     handler: ({ params, query }) => listSellerRatings(context, params.id, query.cursor),
+  });
+
+  server.get('/conversations/:id/rating', {
+    config: { access: 'user' },
+    schema: { params: idParamsSchema, response: { 200: ownRatingSchema } },
+    handler: (request) => getOwnRating(context, getViewer(request).userId, request.params.id),
+  });
+
+  server.put('/conversations/:id/rating', {
+    config: { access: 'activeUser' },
+    schema: {
+      description: 'Rates the seller, replacing the caller’s earlier rating of that seller.',
+      params: idParamsSchema,
+      body: ratingFieldsSchema,
+      response: { 200: ownRatingSchema },
+    },
+    handler: (request) =>
+      rateSeller(context, getViewer(request).userId, request.params.id, request.body),
   });
 }
