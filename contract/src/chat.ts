@@ -119,6 +119,7 @@ export const conversationSchema = z.object({
   }),
   readOnlyReason: readOnlyReasonSchema.nullable(),
   hasAcceptedOffer: z.boolean(),
+  readSequence: z.number(),
   unreadCount: z.number(),
   lastMessage: messageSchema.nullable(),
   lastMessageAt: timestampSchema.nullable(),

@@ -29,6 +29,7 @@ const LISTING_COLUMNS = [
 
 interface ConversationRow
   extends Row<'conversations'>, Omit<ConversationRestrictions, 'listingStatus'> {
+  readSequence: number;
   unreadCount: number;
   counterpartId: string;
   counterpartName: string;
@@ -49,6 +50,7 @@ function listConversationRows(
     .innerJoin('users', (join) => join.on('users.id', '=', selectCounterpartId(userId)))
     .selectAll('conversations')
     .select((eb) => [
+      'viewer.readSequence',
       'viewer.unreadCount',
       'users.id as counterpartId',
       'users.displayName as counterpartName',

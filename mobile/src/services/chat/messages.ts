@@ -1,0 +1,34 @@
+import type { Message, MessageCreate, MessagesQuery, OfferAnswer } from '@luumo/contract/chat';
+import type { Page } from '@luumo/contract/common';
+
+import { httpClient } from '../httpClient';
+import { ACKNOWLEDGEMENT_TIMEOUT_MS, getSocket } from '../socket';
+import { getConversationPath } from './conversations';
+
+/** Returns the newest page of the messages that match `params`. */
+export async function fetchMessages(
+  conversationId: string,
+  params: MessagesQuery,
+): Promise<Message[]> {
+  const path = `${getConversationPath(conversationId)}/messages`;
+  return (await httpClient.get<Page<Message>>(path, { params })).data.items;
+}
+
+/** Returns null on any failure: the HTTP fallback then stores the message or reports why not. */
+export async function emitMessage(message: MessageCreate): Promise<Message | null> {
+  const socket = getSocket();
+  if (!socket.connected) return null;
+  const response = await socket
+    .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+    .emitWithAck('message:send', message)
+    .catch(() => null);
+  return response && 'id' in response ? response : null;
+}
+
+export async function postMessage(message: MessageCreate): Promise<Message> {
+  return (await httpClient.post<Message>('/messages', message)).data;
+}
+
+export async function answerOffer(offerId: string, status: OfferAnswer): Promise<Message> {
+  return (await httpClient.post<Message>(`/messages/${offerId}/answer`, { status })).data;
+}
