@@ -13,6 +13,7 @@ import { ReportSheet } from '../../components/moderation/ReportSheet';
 import { Screen } from '../../components/Screen';
 import { useIsKeyboardVisible } from '../../hooks/keyboard';
 import { goBack } from '../../hooks/navigation';
+import { useReadMarker } from '../../hooks/thread';
 import type { Thread } from '../../services/chat/threadCache';
 import { ConversationFooter } from './ConversationFooter';
 import { ConversationMenu } from './ConversationMenu';
@@ -49,6 +50,7 @@ export function ThreadView({ thread }: { thread: Thread }): ReactElement {
   const [isSelectingMessage, setIsSelectingMessage] = useState(false);
   const [reportedMessageId, setReportedMessageId] = useState<string>();
   const openOffer = (): void => setIsOfferOpen(true);
+  useReadMarker(thread);
 
   function reportMessage(messageId: string): void {
     setIsSelectingMessage(false);
