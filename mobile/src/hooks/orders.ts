@@ -6,12 +6,12 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
+import { generateId } from '../services/ids';
 import { createOrder, fetchOperators, fetchOrder, fetchOrders } from '../services/orders';
 import { queryClient } from '../services/queryClient';
 import { usePagedQuery, type PagedQuery } from './paging';
-import { useRequestIds } from './requestIds';
 
 const ORDER_LIST_KEY = ['orders', 'list'];
 
@@ -46,10 +46,11 @@ export function useOrder(id: string): UseQueryResult<Order> {
   return query;
 }
 
+/** Every attempt has the same id, so a component orders at most once, even after a lost response. */
 export function useCreateOrder(): UseMutationResult<Order, Error, OrderFields> {
-  const getRequestId = useRequestIds();
+  const [id] = useState(generateId);
   return useMutation({
-    mutationFn: (fields) => createOrder({ ...fields, id: getRequestId(fields) }),
+    mutationFn: (fields) => createOrder({ ...fields, id }),
     onSuccess(order) {
       queryClient.setQueryData(['orders', 'detail', order.id], order);
     },

@@ -22,7 +22,7 @@ export const boost = {
   },
   detail_extra_images: {
     fr: 'Jusqu’à 10 photos sur cette annonce, sans limite de durée.',
-    en: 'Up to 10 photos on this listing, for good.',
+    en: 'Up to 10 photos, with no end date.',
   },
   detail_extend_duration: { fr: 'Visible 30 jours de plus.', en: 'Visible for 30 more days.' },
   detail_partner_reco: {
