@@ -47,3 +47,14 @@ test('Boost says first that priority will move the expiry', async ({ stack, open
   await expect(getVisibleText(page, 'L’expiration de l’annonce sera repoussée')).toBeVisible();
   await checkScreen(page, 'boost-fr');
 });
+
+test('an expired listing takes priority only with an extension', async ({ stack, openApp }) => {
+  const { seller, listing } = await createFundedSeller(stack);
+  await stack.advanceTime({ days: 31 });
+  const page = await openApp(`/ad/${listing.id}/boost`, { account: seller });
+  await expect(page.getByRole('checkbox')).toHaveText([/^Extend duration/]);
+  await checkScreen(page, 'boost-expired');
+
+  await page.getByRole('checkbox', { name: 'Extend duration' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Priority' })).toBeVisible();
+});

@@ -91,3 +91,10 @@ test('the dashboard shows signed ledger rows and the receipt of an order', async
   await expect(getVisibleText(page, stack.standIns.payments[0].receiptId)).toBeVisible();
   await checkScreen(page, 'order-receipt-fr');
 });
+
+test('Checkout says so when no operator is offered', async ({ stack, openApp }) => {
+  stack.app.context.paymentGateways = { mtn: undefined, orange: undefined };
+  const page = await openApp('/my/top-up', { account: await createAccount(stack) });
+  await expect(page.getByRole('heading', { name: 'Top-up is unavailable' })).toBeVisible();
+  await checkScreen(page, 'checkout-unavailable');
+});

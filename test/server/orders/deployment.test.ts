@@ -44,3 +44,13 @@ test('the log of a failed operator request holds no secret or payer number', asy
   ];
   expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
 });
+
+test.for([
+  ['mtn', { MTN_API_KEY: 'wrong-key' }],
+  ['orange', { ORANGE_AUTH_TOKEN: 'wrong-token' }],
+])('an order fails when %s refuses %j', async ([operator, environment], { onTestFinished }) => {
+  const misconfiguredStack = await startTestStack({ LOG_LEVEL: 'silent', ...environment });
+  onTestFinished(() => misconfiguredStack.close());
+  const order = await placeOrder(await createAccount(misconfiguredStack), { operator });
+  expect(order).toMatchObject({ status: 'failed', failureReason: 'operator_error' });
+});

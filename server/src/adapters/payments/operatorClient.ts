@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { HttpStatusError } from '../httpStatusError';
+import { MerchantRefusedError } from './paymentGateway';
 
 // MTN asks for renewal 10 minutes before the end of a 60-minute token.
 const TOKEN_LIFETIME_FRACTION = 5 / 6;
@@ -69,6 +70,7 @@ export function createOperatorClient({
 
   async function fetchToken(): Promise<string> {
     const { status, json } = await sendRequest(tokenRequest);
+    if (isRefusalStatus(status)) throw new MerchantRefusedError(`${systemName} token`, status);
     if (status !== 200) throw new HttpStatusError(`${systemName} token`, status);
     const { access_token: value, expires_in: lifetimeSeconds } = tokenSchema.parse(json);
     cachedToken = {

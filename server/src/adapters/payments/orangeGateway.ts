@@ -13,6 +13,7 @@ import {
 } from './operatorClient';
 import {
   MAX_CONCURRENT_CALLS,
+  MerchantRefusedError,
   PAYMENT_DESCRIPTION,
   type PaymentGateway,
   type PaymentResult,
@@ -65,7 +66,7 @@ function parsePaymentResult(json: unknown): PaymentResult {
     const reason = findFailureReason(`${inittxnmessage} ${confirmtxnmessage}`) ?? statusReason;
     return { status: 'failed', reason, code: status };
   }
-  // A payToken has an amount only once mp/pay has arrived.
+  // INITIATED without an amount is read as an unused payToken. Repeating mp/pay is safe either way.
   return { status: status === 'INITIATED' && amount === '' ? 'not_requested' : 'pending' };
 }
 
@@ -101,6 +102,7 @@ export function createOrangeGateway(
         method: 'POST',
         headers,
       });
+      if (isRefusalStatus(status)) throw new MerchantRefusedError('Orange', status);
       if (status !== 200) throw new HttpStatusError('Orange', status);
       return initSchema.parse(json).data.payToken;
     },
@@ -129,12 +131,13 @@ export function createOrangeGateway(
       if (status !== 200) throw new HttpStatusError('Orange', status);
 
       const result = parsePaymentResult(json);
-      if (settings.ORANGE_SEND_PUSH && result.status === 'pending') {
+      if (result.status === 'succeeded' || result.status === 'failed') return result;
+      if (settings.ORANGE_SEND_PUSH) {
         // A failed push is ignored: the payer can still approve by dialling the code.
         const url = `${baseUrl}/push/${encodeURIComponent(providerRef)}`;
         await sendRequest({ url, headers }).catch(() => undefined);
       }
-      return result;
+      return { status: 'pending' };
     },
 
     async getPaymentResult(providerRef) {

@@ -1,6 +1,8 @@
 import type { FailureReason } from '@luumo/contract/orders';
 import type PQueue from 'p-queue';
 
+import { HttpStatusError } from '../httpStatusError';
+
 /** Both operators refuse some punctuation, so this holds only ASCII letters and spaces. */
 export const PAYMENT_DESCRIPTION = 'Credits Luumo';
 
@@ -23,7 +25,10 @@ export type PaymentResult =
   /** `code` is the operator's own error code, for the log. */
   | { status: 'failed'; reason: FailureReason; code: string };
 
-/** A mobile money operator. A method that rejects leaves the outcome unknown. */
+/** The operator refused a token or a reference, so the call prompted no one. */
+export class MerchantRefusedError extends HttpStatusError {}
+
+/** A mobile money operator. A method that rejects with any other error has an unknown outcome. */
 export interface PaymentGateway {
   /** Calls go through this queue, so that a slow operator delays only its own orders. */
   queue: PQueue;

@@ -1,4 +1,8 @@
-import type { PaymentGateway, PaymentResult } from '../../adapters/payments/paymentGateway';
+import {
+  MerchantRefusedError,
+  type PaymentGateway,
+  type PaymentResult,
+} from '../../adapters/payments/paymentGateway';
 import type { AppContext } from '../../context';
 import type { Row } from '../../database/connection';
 import { subtractDuration } from '../../time';
@@ -40,6 +44,19 @@ async function sendPaymentRequest(
   });
 }
 
+async function startPayment(
+  context: AppContext,
+  gateway: PaymentGateway,
+  orderId: string,
+): Promise<PaymentResult> {
+  try {
+    return await sendPaymentRequest(context, gateway, orderId, await gateway.createReference());
+  } catch (error) {
+    if (!(error instanceof MerchantRefusedError)) throw error;
+    return { status: 'failed', reason: 'operator_error', code: error.code };
+  }
+}
+
 /**
  * Asks the operator for the result of an order, and sends the payment request if the operator has
  * none. An order keeps its first `providerRef`, so no repeat can charge the payer twice.
@@ -52,8 +69,7 @@ export async function resolvePayment(
   const canPrompt =
     order.payerPhone !== null && buildOrder(order, context.clock.now()).status === 'created';
   if (order.providerRef === null) {
-    if (!canPrompt) return { status: 'not_requested' };
-    return sendPaymentRequest(context, gateway, order.id, await gateway.createReference());
+    return canPrompt ? startPayment(context, gateway, order.id) : { status: 'not_requested' };
   }
 
   const result = await gateway.getPaymentResult(order.providerRef);
