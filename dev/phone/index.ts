@@ -3,6 +3,8 @@ import '@expo/metro-runtime';
 import { startApp } from '@luumo/mobile/src/start';
 import Constants from 'expo-constants';
 
+import { localPushService } from './localPushService';
+
 const API_PORT = 4000;
 
 /** Under `expo start` the API is on the bundler's host. An exported build is served by the API. */
@@ -12,4 +14,4 @@ function getApiUrl(): string {
   return `http://${hostname}:${API_PORT}`;
 }
 
-startApp({ apiUrl: getApiUrl() });
+startApp({ apiUrl: getApiUrl(), pushService: localPushService });

@@ -1,8 +1,12 @@
 import { createContext, use } from 'react';
 
+import type { PushService } from '../services/push/pushService';
+
 /** What an entry point passes to the app. */
 export interface Services {
   apiUrl: string;
+  /** Null where the app receives no pushes. */
+  pushService: PushService | null;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -26,7 +26,7 @@ export function SignInProvider({ children }: PropsWithChildren): ReactElement {
       requireSignIn(action) {
         if (sessionStore.getState().session?.user.termsAcceptedAt) return action?.();
         pendingAction.current = action;
-        router.push('/sign-in');
+        router.navigate('/sign-in');
       },
       finishSignIn() {
         const action = pendingAction.current;

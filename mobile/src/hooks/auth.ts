@@ -1,9 +1,21 @@
-import type { CodeRequest, CodeVerification, Session } from '@luumo/contract/auth';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { CodeRequest, CodeVerification, OtherSessions, Session } from '@luumo/contract/auth';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import { requestSignInCode, revokeSession, verifySignInCode } from '../services/auth';
+import {
+  fetchOtherSessions,
+  requestSignInCode,
+  revokeOtherSessions,
+  verifySignInCode,
+} from '../services/auth';
 import { preferencesStore } from '../services/preferencesStore';
-import { clearSession, saveSession } from '../services/sessionStore';
+import { queryClient } from '../services/queryClient';
+import { saveSession } from '../services/sessionStore';
+import { signOut } from '../services/signOut';
 
 /** A phone with no language of its own adopts the account's. */
 export async function startSession(session: Session): Promise<void> {
@@ -21,7 +33,17 @@ export function useVerifySignInCode(): UseMutationResult<Session, Error, CodeVer
   return useMutation({ mutationFn: verifySignInCode, retry: false, onSuccess: startSession });
 }
 
-/** Clears the phone even when the server cannot be reached. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: revokeSession, retry: false, onSettled: clearSession });
+  return useMutation({ mutationFn: signOut });
+}
+
+export function useOtherSessions(): UseQueryResult<OtherSessions> {
+  return useQuery({ queryKey: ['sessions'], queryFn: fetchOtherSessions });
+}
+
+export function useRevokeOtherSessions(): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: revokeOtherSessions,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['sessions'] }),
+  });
 }

@@ -1,4 +1,4 @@
-import type { CodeRequest, CodeVerification, Session } from '@luumo/contract/auth';
+import type { CodeRequest, CodeVerification, OtherSessions, Session } from '@luumo/contract/auth';
 
 import { httpClient } from './httpClient';
 
@@ -10,6 +10,10 @@ export async function verifySignInCode(verification: CodeVerification): Promise<
   return (await httpClient.post<Session>('/auth/otp/verify', verification)).data;
 }
 
-export async function revokeSession(): Promise<void> {
-  await httpClient.delete('/auth/session');
+export async function fetchOtherSessions(): Promise<OtherSessions> {
+  return (await httpClient.get<OtherSessions>('/auth/other-sessions')).data;
+}
+
+export async function revokeOtherSessions(): Promise<void> {
+  await httpClient.delete('/auth/other-sessions');
 }

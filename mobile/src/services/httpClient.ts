@@ -22,7 +22,7 @@ export function getAuthorizationHeader(): string | undefined {
 }
 
 httpClient.interceptors.request.use((config) => {
-  config.headers.set('Authorization', getAuthorizationHeader());
+  config.headers.Authorization ??= getAuthorizationHeader();
   config.headers.set('Accept-Language', getCurrentLanguage());
   return config;
 });

@@ -5,21 +5,18 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PersonalDetailsFields } from '../../components/account/PersonalDetailsFields';
+import { StepCard } from '../../components/account/StepCard';
 import { ErrorCallout } from '../../components/ErrorCallout';
-import { FormSelectField } from '../../components/form/FormSelectField';
-import { FormTextField } from '../../components/form/FormTextField';
-import { useRegionOptions } from '../../components/form/useRegionOptions';
 import { Button } from '../../components/kit/Button';
 import { Row } from '../../components/kit/Layout';
 import { Text } from '../../components/kit/Text';
 import { useUpdateUser } from '../../hooks/account';
 import { useIsOnline } from '../../hooks/connectivity';
-import { StepCard } from './StepCard';
 
 export function DetailsStep(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const regionOptions = useRegionOptions();
   const userUpdate = useUpdateUser();
   const form = useForm({
     resolver: zodResolver(personalDetailsSchema),
@@ -31,19 +28,7 @@ export function DetailsStep(): ReactElement {
 
   return (
     <StepCard title={t('auth.detailsTitle')} intro={t('auth.detailsIntro')}>
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label={t('auth.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
-      <FormSelectField
-        control={form.control}
-        name="region"
-        label={t('common.region')}
-        options={regionOptions}
-      />
+      <PersonalDetailsFields control={form.control} />
       <Text variant="small" color="textSecondary">
         {t('auth.acceptance')}
       </Text>

@@ -1,23 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestSchema } from '@luumo/contract/auth';
 import Mail from 'lucide-react-native/icons/mail';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { StepCard } from '../../components/account/StepCard';
 import { ErrorCallout } from '../../components/ErrorCallout';
 import { FormTextField } from '../../components/form/FormTextField';
 import { Button } from '../../components/kit/Button';
 import { useRequestSignInCode } from '../../hooks/auth';
 import { useIsOnline } from '../../hooks/connectivity';
-import { StepCard } from './StepCard';
 
 interface EmailStepProps {
   email: string;
   onCodeSent: (email: string) => void;
 }
 
-export function EmailStep({ email, onCodeSent }: EmailStepProps): ReactElement {
+export function EmailStep({
+  email,
+  onCodeSent,
+  children,
+}: PropsWithChildren<EmailStepProps>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const codeRequest = useRequestSignInCode();
@@ -47,6 +51,7 @@ export function EmailStep({ email, onCodeSent }: EmailStepProps): ReactElement {
         isLoading={codeRequest.isPending}
         onPress={() => void submitForm()}
       />
+      {children}
     </StepCard>
   );
 }

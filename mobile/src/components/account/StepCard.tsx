@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { Card } from '../../components/kit/Card';
-import { Column } from '../../components/kit/Layout';
-import { Text } from '../../components/kit/Text';
+import { Card } from '../kit/Card';
+import { Column } from '../kit/Layout';
+import { Text } from '../kit/Text';
 
 export function StepCard({
   title,

@@ -1,0 +1,1 @@
+export { PushSettingsScreen as default } from '../../src/screens/settings/PushSettingsScreen';
