@@ -8,5 +8,6 @@ export const appConfigSchema = z.object({
   publicUrl: z.string(),
   supportEmail: z.string(),
   phoneVerification: z.boolean(),
+  sentryDsn: z.string().nullable(),
 });
 export type AppConfig = z.infer<typeof appConfigSchema>;

@@ -1,7 +1,7 @@
 import type { NoticeEvent } from '@luumo/contract/notices';
 import { generateId } from '@luumo/mobile/src/services/ids';
 import type { PushService } from '@luumo/mobile/src/services/push/pushService';
-import { socket } from '@luumo/mobile/src/services/socket';
+import { getSocket } from '@luumo/mobile/src/services/socket';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const TOKEN_KEY = 'dev.pushToken';
@@ -24,7 +24,7 @@ export const localPushService: PushService = {
       console.info('Local push', notice);
       listener({ notice, isTapped: false });
     }
-    socket.on('notice:new', raiseNotice);
-    return () => void socket.off('notice:new', raiseNotice);
+    getSocket().on('notice:new', raiseNotice);
+    return () => void getSocket().off('notice:new', raiseNotice);
   },
 };

@@ -8,6 +8,8 @@ const pushSchema = z.object({
   title: z.string(),
   message: z.string(),
   topic: z.string().optional(),
+  collapse_id: z.string().max(64).optional(),
+  android: z.record(z.string(), z.unknown()).optional(),
   data: z.record(z.string(), z.unknown()).default({}),
 });
 export type ReceivedPush = z.infer<typeof pushSchema>;

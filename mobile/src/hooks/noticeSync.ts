@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import { queryClient } from '../services/queryClient';
 import { sessionStore } from '../services/sessionStore';
-import { socket } from '../services/socket';
+import { getSocket } from '../services/socket';
 import { useOpenNotice } from './notices';
 import { usePushSync } from './push';
 
@@ -43,6 +43,7 @@ function refreshResources(resources: string[]): void {
 }
 
 function subscribeToNotices(): () => void {
+  const socket = getSocket();
   const refreshMissedNotices = (): void => refreshResources(['notices']);
   socket.on('notice:new', refreshNoticeQueries).on('connect', refreshMissedNotices);
   const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
@@ -64,7 +65,7 @@ export function useNoticeSync(): void {
     () =>
       pushService?.onMessage(({ notice, isTapped }) => {
         if (!sessionStore.getState().session) return;
-        if (!socket.connected) refreshNoticeQueries(notice);
+        if (!getSocket().connected) refreshNoticeQueries(notice);
         if (isTapped) openNotice(notice);
       }),
     [pushService, openNotice],

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { personalDetailsSchema, type User } from '@luumo/contract/accounts';
+import { personalDetailsSchema, type PersonalDetails, type User } from '@luumo/contract/accounts';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ function ProfileForm({ user }: { user: User }): ReactElement {
   const canVerifyPhone = useCanVerifyPhone();
   const userUpdate = useUpdateUser();
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const form = useForm({
+  const form = useForm<PersonalDetails>({
     resolver: zodResolver(personalDetailsSchema),
     defaultValues: {
       displayName: user.displayName,

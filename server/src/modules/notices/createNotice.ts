@@ -3,7 +3,7 @@ import type { NoticeSubject, NoticeTopic } from '@luumo/contract/notices';
 
 import type { Transaction } from '../../database/connection';
 import type { NoticeText } from '../../database/tables/notices';
-import { enqueueJob } from '../../jobs/queue';
+import { enqueueJobs } from '../../jobs/queue';
 
 // PostgreSQL allows 65,535 parameters in a statement.
 const INSERT_BATCH_SIZE = 1000;
@@ -33,7 +33,7 @@ export async function createNotices(transaction: Transaction, notices: NewNotice
       .values(rows.slice(offset, offset + INSERT_BATCH_SIZE))
       .returning('id as noticeId')
       .execute();
-    for (const payload of payloads) await enqueueJob(transaction, 'deliver_notice', payload);
+    await enqueueJobs(transaction, 'deliver_notice', payloads);
   }
 }
 

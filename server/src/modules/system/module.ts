@@ -24,6 +24,7 @@ export const systemModule: ServerModule = {
         publicUrl: settings.PUBLIC_URL,
         supportEmail: settings.SUPPORT_EMAIL,
         phoneVerification: smsGateway !== undefined,
+        sentryDsn: settings.SENTRY_DSN ?? null,
       }),
     );
   },
