@@ -19,3 +19,10 @@ export async function signUpThroughScreens(page: Page, stack: TestStack, email: 
   await selectOption(page, 'Region', 'Littoral');
   await pressButton(page, 'Continue');
 }
+
+/** Signs out from the open Settings screen, in English. */
+export async function signOutThroughScreens(page: Page) {
+  await pressButton(page, 'Sign out');
+  await pressButton(page, 'Yes, sign out');
+  await page.getByRole('button', { name: 'Sign in', exact: true }).waitFor();
+}

@@ -34,12 +34,6 @@ export const settings = {
   },
   contact: { fr: 'Pour vous joindre', en: 'How buyers reach you' },
   whatsappDetail: { fr: 'Les acheteurs peuvent m’y écrire', en: 'Buyers can write to me there' },
-  discardTitle: { fr: 'Quitter sans enregistrer ?', en: 'Leave without saving?' },
-  discardBody: {
-    fr: 'Votre nom et votre région resteront inchangés.',
-    en: 'Your name and region will stay as they were.',
-  },
-  discard: { fr: 'Quitter', en: 'Leave' },
 
   phone: { fr: 'Numéro de téléphone', en: 'Phone number' },
   phoneMissing: { fr: 'Pas encore vérifié', en: 'Not verified yet' },

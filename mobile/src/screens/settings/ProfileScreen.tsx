@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { personalDetailsSchema, type PersonalDetails, type User } from '@luumo/contract/accounts';
-import { useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PersonalDetailsFields } from '../../components/account/PersonalDetailsFields';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorCallout } from '../../components/ErrorCallout';
+import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { Avatar } from '../../components/kit/Avatar';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
@@ -17,23 +17,17 @@ import { Screen } from '../../components/Screen';
 import { SignedInOnly } from '../../components/SignedInOnly';
 import { useUpdateUser } from '../../hooks/account';
 import { useIsOnline } from '../../hooks/connectivity';
-import { useHardwareBack } from '../../hooks/hardwareBack';
 import { goBack } from '../../hooks/navigation';
 import { useCanVerifyPhone } from '../../hooks/phone';
 import { useUser } from '../../hooks/session';
 import { PhoneRow } from './PhoneRow';
 import { WhatsappSwitch } from './WhatsappSwitch';
 
-function closeScreen(): void {
-  goBack('/settings');
-}
-
 function ProfileForm({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const canVerifyPhone = useCanVerifyPhone();
   const userUpdate = useUpdateUser();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useForm<PersonalDetails>({
     resolver: zodResolver(personalDetailsSchema),
     defaultValues: {
@@ -41,16 +35,14 @@ function ProfileForm({ user }: { user: User }): ReactElement {
       region: user.profiles.find(({ kind }) => kind === 'personal')?.region,
     },
   });
-  const submitForm = form.handleSubmit((details) =>
-    userUpdate.mutate(details, { onSuccess: closeScreen }),
-  );
-  const onBack = form.formState.isDirty ? () => setIsDiscarding(true) : undefined;
-  useHardwareBack(onBack);
+  const submitForm = form.handleSubmit((details) => userUpdate.mutate(details));
+  useEffect(() => {
+    if (userUpdate.isSuccess) goBack('/settings');
+  }, [userUpdate.isSuccess]);
 
   return (
     <Screen
       title={t('settings.profile')}
-      onBack={onBack}
       footer={
         <>
           <ErrorCallout error={userUpdate.error} />
@@ -80,16 +72,7 @@ function ProfileForm({ user }: { user: User }): ReactElement {
           {user.phone !== null && <WhatsappSwitch />}
         </Section>
       )}
-      {isDiscarding && (
-        <ConfirmSheet
-          title={t('settings.discardTitle')}
-          body={t('settings.discardBody')}
-          confirmLabel={t('settings.discard')}
-          isDestructive
-          onConfirm={closeScreen}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !userUpdate.isSuccess} />
     </Screen>
   );
 }

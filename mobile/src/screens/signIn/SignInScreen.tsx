@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,6 @@ import { Column } from '../../components/kit/Layout';
 import { Wordmark } from '../../components/kit/Wordmark';
 import { Screen } from '../../components/Screen';
 import { useSignInFlow } from '../../contexts/SignInContext';
-import { useHardwareBack } from '../../hooks/hardwareBack';
 import { useIsPasskeySupported } from '../../hooks/passkeys';
 import { useUser } from '../../hooks/session';
 import { useIsSessionExpired } from '../../hooks/sessionSync';
@@ -40,11 +40,10 @@ export function SignInScreen(): ReactElement {
   }, [step, finishSignIn]);
 
   // Going back from the offer declines it, so that the interrupted action still resumes.
-  const onBack = step === 'passkeyOffer' ? closeOffer : undefined;
-  useHardwareBack(onBack);
+  usePreventRemove(step === 'passkeyOffer', closeOffer);
 
   return (
-    <Screen title={t('auth.signIn')} onBack={onBack}>
+    <Screen title={t('auth.signIn')}>
       {isSessionExpired && <Callout tone="warning" text={t('auth.sessionExpired')} />}
       <Column $align="center" $padding="sm">
         <Wordmark isLarge />
