@@ -14,7 +14,7 @@ const TOPIC_RESOURCES: Record<NoticeTopic, string[]> = {
   messages: [],
   payments: ['credits', 'orders'],
   listings: ['listings', 'banners', 'credits'],
-  partners: ['partners', 'banners', 'listings', 'credits', 'me'],
+  partners: ['partners', 'listings', 'credits', 'me'],
   alerts: ['listings'],
   account: ['me', 'listings', 'partners'],
 };
