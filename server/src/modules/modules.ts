@@ -17,6 +17,7 @@ import { partnersModule } from './partners/module';
 import { passkeysModule } from './passkeys/module';
 import { phoneModule } from './phone/module';
 import { priceGuideModule } from './priceGuide/module';
+import { privacyModule } from './privacy/module';
 import { profilesModule } from './profiles/module';
 import { rateLimitsModule } from './rateLimits/module';
 import { searchModule } from './search/module';
@@ -44,6 +45,7 @@ export const MODULES: ServerModule[] = [
   passkeysModule,
   phoneModule,
   priceGuideModule,
+  privacyModule,
   profilesModule,
   rateLimitsModule,
   searchModule,
