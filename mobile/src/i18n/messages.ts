@@ -21,6 +21,7 @@ import { listing } from './messages/listing';
 import { moderation } from './messages/moderation';
 import { notices } from './messages/notices';
 import { partners } from './messages/partners';
+import { privacy } from './messages/privacy';
 import { profiles } from './messages/profiles';
 import { publish } from './messages/publish';
 import { reports } from './messages/reports';
@@ -56,6 +57,7 @@ export const MESSAGES = {
   moderation,
   notices,
   partners,
+  privacy,
   profiles,
   publish,
   reports,
