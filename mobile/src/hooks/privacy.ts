@@ -30,7 +30,7 @@ export function useDeleteAccount(onDeleted: () => void): UseMutationResult<void,
       onDeleted();
       await clearSession();
       await deleteFormDrafts(userId);
-      await deleteUserOutbox(userId);
+      deleteUserOutbox(userId);
     },
   });
 }
