@@ -9,13 +9,13 @@ import { useIsOnline } from '../../hooks/connectivity';
 import { useCreateReport } from '../../hooks/reports';
 import { getFailureCode } from '../../services/apiErrors';
 import { generateId } from '../../services/ids';
-import { ConfirmSheet } from '../ConfirmSheet';
 import { ErrorCallout } from '../ErrorCallout';
 import { useFieldErrorText } from '../form/fieldErrors';
 import { FormTextField } from '../form/FormTextField';
 import { Button } from '../kit/Button';
 import { EmptyState } from '../kit/EmptyState';
 import { Sheet } from '../kit/Sheet';
+import { Text } from '../kit/Text';
 import { ReasonField } from './ReasonField';
 
 interface ReportSheetProps extends ReportTarget {
@@ -54,6 +54,17 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
     );
   }
 
+  if (isDiscarding) {
+    const resumeForm = (): void => setIsDiscarding(false);
+    return (
+      <Sheet title={t('reports.discardTitle')} onClose={resumeForm}>
+        <Text>{t('reports.discardBody')}</Text>
+        <Button label={t('reports.resume')} onPress={resumeForm} />
+        <Button label={t('reports.discard')} variant="danger" onPress={onClose} />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet
       title={title}
@@ -84,16 +95,6 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
         multiline
         minLines={2}
       />
-      {isDiscarding && (
-        <ConfirmSheet
-          title={t('reports.discardTitle')}
-          body={t('reports.discardBody')}
-          confirmLabel={t('reports.discard')}
-          isDestructive
-          onConfirm={onClose}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
     </Sheet>
   );
 }

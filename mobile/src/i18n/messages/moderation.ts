@@ -19,6 +19,7 @@ export const moderation = {
   suspended: { fr: 'Compte suspendu', en: 'Account suspended' },
   reportCount_one: { fr: '{{count}} signalement', en: '{{count}} report' },
   reportCount_other: { fr: '{{count}} signalements', en: '{{count}} reports' },
+  openSince: { fr: 'Depuis le {{date}}', en: 'Since {{date}}' },
   seeReports: { fr: 'Tout voir', en: 'See all' },
   openListing: { fr: 'Voir l’annonce', en: 'Open listing' },
   openProfile: { fr: 'Voir le profil', en: 'Open profile' },

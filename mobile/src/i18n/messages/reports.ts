@@ -26,6 +26,7 @@ export const reports = {
     fr: 'Il n’a pas été envoyé. Ce que vous avez écrit sera perdu.',
     en: 'It has not been sent. Your note will be lost.',
   },
+  resume: { fr: 'Reprendre le signalement', en: 'Back to the report' },
   discard: { fr: 'Abandonner', en: 'Discard' },
   suspendedTitle: { fr: 'Votre compte est suspendu', en: 'Your account is suspended' },
   suspendedBody: {

@@ -9,7 +9,7 @@ import { Badge } from '../../components/kit/Badge';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { IconDisc } from '../../components/kit/IconDisc';
-import { Row } from '../../components/kit/Layout';
+import { FlexColumn, Row } from '../../components/kit/Layout';
 import { Text } from '../../components/kit/Text';
 import { useFormat } from '../../hooks/format';
 import { CardHeader } from './CardHeader';
@@ -30,7 +30,7 @@ interface CaseCardProps {
 
 export function CaseCard({ reportCase, onShowReports, onDecide }: CaseCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAge } = useFormat();
+  const { formatDate } = useFormat();
   const { targetType, listingState, isAuthorSuspended, content, reportCount } = reportCase;
   const hasListing = listingState !== null && listingState !== 'deleted';
   const isListingOutOfView = listingState !== null && listingState !== 'visible';
@@ -57,9 +57,12 @@ export function CaseCard({ reportCase, onShowReports, onDecide }: CaseCardProps)
       )}
       {content && <ReportedContentBox content={content} maxBodyLines={4} />}
       <Row $justify="space-between" $gap="sm">
-        <Text variant="label">
-          {t('moderation.reportCount', { count: reportCount })} · {formatAge(reportCase.createdAt)}
-        </Text>
+        <FlexColumn>
+          <Text variant="label">{t('moderation.reportCount', { count: reportCount })}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t('moderation.openSince', { date: formatDate(reportCase.createdAt) })}
+          </Text>
+        </FlexColumn>
         <Button
           label={t('moderation.seeReports')}
           variant="plain"

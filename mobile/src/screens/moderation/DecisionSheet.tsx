@@ -1,4 +1,5 @@
 import type { ReportReason } from '@luumo/contract/reports';
+import { isAxiosError } from 'axios';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,6 +35,7 @@ export function DecisionSheet({
   const [id] = useState(generateId);
   const [reason, setReason] = useState(initialReason);
   const decision = useDecision(sendDecision);
+  const isConflict = isAxiosError(decision.error) && decision.error.status === 409;
   const label = t(`moderation.action_${action}`);
 
   return (
@@ -43,13 +45,17 @@ export function DecisionSheet({
       footer={
         <>
           <ErrorCallout error={decision.error} />
-          <Button
-            label={label}
-            variant={DECISION_VARIANTS[action] === 'danger' ? 'danger' : 'primary'}
-            disabled={!isOnline}
-            isLoading={decision.isPending}
-            onPress={() => decision.mutate({ id, reason }, { onSuccess: onClose })}
-          />
+          {isConflict ? (
+            <Button label={t('reports.done')} onPress={onClose} />
+          ) : (
+            <Button
+              label={label}
+              variant={DECISION_VARIANTS[action] === 'danger' ? 'danger' : 'primary'}
+              disabled={!isOnline}
+              isLoading={decision.isPending}
+              onPress={() => decision.mutate({ id, reason }, { onSuccess: onClose })}
+            />
+          )}
         </>
       }
     >

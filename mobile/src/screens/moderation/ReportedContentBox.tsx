@@ -1,12 +1,18 @@
 import type { ReportedContent } from '@luumo/contract/moderation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 
-import { Column } from '../../components/kit/Layout';
+import { Column, Row } from '../../components/kit/Layout';
 import { Text } from '../../components/kit/Text';
 import { useFormat } from '../../hooks/format';
 import { QuoteBox } from './QuoteBox';
-import { ReportedPhotos } from './ReportedPhotos';
+import { ReportedPhoto } from './ReportedPhoto';
+
+const Summary = styled(Column)`
+  flex-grow: 1;
+  flex-basis: 140px;
+`;
 
 function ExcerptList({ title, lines }: { title: string; lines: string[] }): ReactElement | null {
   if (lines.length === 0) return null;
@@ -33,14 +39,24 @@ export function ReportedContentBox({
   const { formatXaf, formatUnit } = useFormat();
   return (
     <QuoteBox>
-      {photos.length > 0 && <ReportedPhotos photos={photos} />}
-      {title !== null && <Text variant="bodyStrong">{title}</Text>}
-      {priceXaf !== null && (
-        <Text variant="label" color="accent">
-          {formatXaf(priceXaf)}
-          {unit !== null && ` / ${formatUnit(unit)}`}
-        </Text>
-      )}
+      <Row $gap="sm" $wrap>
+        {photos.map((photo, index) => (
+          <ReportedPhoto
+            key={photo.url}
+            photo={photo}
+            label={t('moderation.photo', { number: index + 1 })}
+          />
+        ))}
+        <Summary>
+          {title !== null && <Text variant="bodyStrong">{title}</Text>}
+          {priceXaf !== null && (
+            <Text variant="label" color="accent">
+              {formatXaf(priceXaf)}
+              {unit !== null && ` / ${formatUnit(unit)}`}
+            </Text>
+          )}
+        </Summary>
+      </Row>
       {Boolean(body) && (
         <Text variant="small" numberOfLines={maxBodyLines}>
           {body}
