@@ -84,8 +84,8 @@ test('a chat photo opens for a moderator only once it is reported', async ({ sta
 
 test('a reported user is shown with their listings and rating comments', async ({ stack }) => {
   const { seller, buyer, listing } = await createChat(stack);
-  await agreeOffer(buyer, seller, listing.id);
-  await buyer.api.put(`/sellers/${listing.profileId}/rating`, { stars: 1, comment: 'Voleur' });
+  const { id } = await agreeOffer(buyer, seller, listing.id);
+  await buyer.api.put(`/conversations/${id}/rating`, { stars: 1, comment: 'Voleur' });
   await publishListing(buyer, { title: 'Huile de palme' });
   await sendReport(seller, 'user', buyer.user.id);
   const { content } = await findCase(await createModerator(stack), buyer.user.id);
