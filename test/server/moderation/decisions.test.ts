@@ -17,8 +17,8 @@ import {
   sendReport,
   undoLatestAction,
 } from '../../support/moderation';
+import { listNotices } from '../../support/notices';
 import { test } from '../../support/serverTest';
-import { getNotices } from './queries';
 
 test('a decision removes the case from the queue and is logged', async ({ stack }) => {
   const { moderator, listing } = await createReportedListing(stack);
@@ -35,7 +35,7 @@ test.for([
 ] as const)('the reporter is told of the decision %s', async ([action, title], { stack }) => {
   const { moderator, listing, reporters } = await createReportedListing(stack);
   await decideTarget(moderator, listing.id, action);
-  expect(await getNotices(reporters[0])).toMatchObject([{ title }]);
+  expect(await listNotices(reporters[0], 'en')).toMatchObject([{ title }]);
 });
 
 test('two simultaneous decisions give one decision and one conflict', async ({ stack }) => {

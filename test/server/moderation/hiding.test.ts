@@ -13,8 +13,9 @@ import {
   sendReport,
   undoLatestAction,
 } from '../../support/moderation';
+import { listNotices } from '../../support/notices';
 import { test } from '../../support/serverTest';
-import { getListing, getNotices } from './queries';
+import { getListing } from './queries';
 
 test('two reports leave a listing active', async ({ stack }) => {
   const { seller, listing } = await createReportedListing(stack, 2);
@@ -27,7 +28,9 @@ test.for([3, 8])('%i simultaneous reports hide a listing once', async (count, { 
     status: 'hidden',
     hiddenReason: 'pending_review',
   });
-  expect(await getNotices(seller)).toMatchObject([{ title: 'Your listing is under review' }]);
+  expect(await listNotices(seller, 'en')).toMatchObject([
+    { title: 'Your listing is under review' },
+  ]);
 });
 
 test('a hidden listing is not found by other users', async ({ stack }) => {
@@ -113,7 +116,7 @@ test('the owner is told the reason of a moderator’s hiding', async ({ stack })
   const { seller, moderator, listing } = await createReportedListing(stack);
   await decideTarget(moderator, listing.id, 'hide_listing');
   expect((await getListing(seller, listing.id)).hiddenReason).toBe('fraud');
-  expect(await getNotices(seller)).toMatchObject([
+  expect(await listNotices(seller, 'en')).toMatchObject([
     { body: `A moderator hid “${listing.title}”. Reason: Fraud.` },
   ]);
 });

@@ -7,8 +7,3 @@ export async function getListing({ api }: Account, listingId: string) {
 export async function getUser({ api }: Account) {
   return (await api.get('/me')).data;
 }
-
-/** Newest first, in English. */
-export async function getNotices({ api }: Account) {
-  return (await api.get('/notices', { headers: { 'accept-language': 'en' } })).data.items;
-}

@@ -14,8 +14,9 @@ import {
   suspendAccount,
   undoLatestAction,
 } from '../../support/moderation';
+import { listNotices } from '../../support/notices';
 import { test } from '../../support/serverTest';
-import { getListing, getNotices, getUser } from './queries';
+import { getListing, getUser } from './queries';
 
 async function getItemIds(account, path) {
   return (await getAllItems(account, path)).map(({ id }) => id);
@@ -48,7 +49,7 @@ test('a suspended user is told the reason', async ({ stack }) => {
   const seller = await createAccount(stack);
   await suspendAccount(stack, seller);
   expect((await seller.api.get('/me/suspension')).data).toEqual({ reason: 'fraud' });
-  expect(await getNotices(seller)).toMatchObject([{ title: 'Your account is suspended' }]);
+  expect(await listNotices(seller, 'en')).toMatchObject([{ title: 'Your account is suspended' }]);
 });
 
 test('a suspended user’s listings and banners leave public view', async ({ stack }) => {
