@@ -129,3 +129,19 @@ test('a deleted listing leaves a read-only conversation under its title', async 
   });
   expect((await getFailure(sendMessage(buyer, conversationId))).code).toBe('chat_listing_deleted');
 });
+
+test('a seller appears under the profile that owns the listing', async ({ stack }) => {
+  const { seller, buyer, conversationId } = await createChat(stack);
+  const { data: business } = await seller.api.post('/profiles', {
+    kind: 'business',
+    name: 'Test Cooperative',
+    businessType: 'cooperative',
+    region: 'west',
+  });
+  await seller.api.patch('/me', { activeProfileId: business.id });
+
+  const { counterpart } = await startConversation(buyer, (await publishListing(seller)).id);
+
+  expect(counterpart.name).toBe('Test Cooperative');
+  expect((await getConversation(buyer, conversationId)).counterpart.name).toBe('Test Farm');
+});
