@@ -60,7 +60,10 @@ test('a counter-offer is accepted, and shows the total and how to pay', async ({
 test('a photo reaches the other side and opens full screen', async ({ stack, openApp }) => {
   const { seller, buyer, conversationId } = await createChat(stack);
   const sellerPage = await openApp(`/chat/${conversationId}`, { account: seller });
-  const buyerPage = await openApp(`/chat/${conversationId}`, { account: buyer, colorScheme: 'dark' });
+  const buyerPage = await openApp(`/chat/${conversationId}`, {
+    account: buyer,
+    colorScheme: 'dark',
+  });
   await sendMessage(buyer, conversationId, 'Une photo, s’il vous plaît.');
 
   await pressButton(sellerPage, 'Send a photo');
@@ -164,4 +167,20 @@ test('a visitor signs in, and WhatsApp and the dialer then open', async ({ stack
       expect.stringMatching(/^https:\/\/wa\.me\/237671234567\?text=.*Maïs jaune sec/),
       'tel:+237671234567',
     ]);
+});
+
+test('a deleted user’s name and cached messages are removed', async ({ stack, openApp }) => {
+  const { seller, buyer, conversationId } = await createChat(stack);
+  await sendMessage(buyer, conversationId);
+  await sendMessage(seller, conversationId, 'Il reste 40 sacs.');
+  await sendOffer(seller, conversationId);
+  const page = await openApp(`/chat/${conversationId}`, { account: buyer });
+  await page.waitForFunction(() => localStorage.getItem('luumo.cache')?.includes('40 sacs'));
+
+  await seller.api.delete('/me');
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Deleted user' })).toBeVisible();
+  await expect(page.getByText('Message removed')).toHaveCount(2);
+  await checkScreen(page, 'conversation-deleted-user');
 });

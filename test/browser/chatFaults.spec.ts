@@ -157,10 +157,30 @@ test('the field and Send stay visible in the space that a keyboard leaves', asyn
   const { buyer, conversationId } = await createChat(stack);
   const viewport = { width: 320, height: 290 };
   const page = await openApp(`/chat/${conversationId}`, { account: buyer, viewport });
-  await page.addStyleTag({ content: '* { font-size: 24px !important; line-height: 32px !important }' });
+  await page.addStyleTag({
+    content: '* { font-size: 24px !important; line-height: 32px !important }',
+  });
 
   await page.getByRole('textbox').fill('Un long message. '.repeat(30));
 
   await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
-  await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('a handshake that fails on the server is retried, and signs no one out', async ({
+  stack,
+  openApp,
+}) => {
+  const { buyer, conversationId } = await createChat(stack);
+  let handshakeCount = 0;
+  stack.app.context.io.use((_socket, next) => {
+    handshakeCount += 1;
+    next(handshakeCount === 1 ? new Error('The database is unavailable') : undefined);
+  });
+
+  await waitForLiveStatus(await openApp(`/chat/${conversationId}`, { account: buyer }));
+
+  expect(handshakeCount).toBe(2);
 });

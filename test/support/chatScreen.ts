@@ -33,4 +33,3 @@ export function setAppVisibility(page: Page, visibilityState: 'visible' | 'hidde
     document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
   }, visibilityState);
 }
-

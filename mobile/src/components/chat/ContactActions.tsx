@@ -1,4 +1,5 @@
 import type { Listing } from '@luumo/contract/listings';
+import { getShareUrl } from '@luumo/contract/sharing';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareShare from 'lucide-react-native/icons/message-square-share';
@@ -7,11 +8,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { useServices } from '../../contexts/ServicesContext';
 import { useSignInFlow } from '../../contexts/SignInContext';
 import { useIsOnline } from '../../hooks/connectivity';
 import { useHasConversation, useStartConversation } from '../../hooks/conversations';
+import { useAppConfig } from '../../hooks/referenceData';
 import { useSellerNumber } from '../../hooks/sellerContact';
-import { resolveApiUrl } from '../../services/httpClient';
 import { openDialer, openWhatsapp } from '../../services/sellerContact';
 import { ErrorCallout } from '../ErrorCallout';
 import { Button } from '../kit/Button';
@@ -26,12 +28,14 @@ export function ContactActions({ listing }: { listing: Listing }): ReactElement 
   const { width, fontScale } = useWindowDimensions();
   const { requireSignIn } = useSignInFlow();
   const isOnline = useIsOnline();
+  const { apiUrl } = useServices();
+  const publicUrl = useAppConfig().data?.publicUrl ?? apiUrl;
   const isClosed = listing.status !== 'active';
   const hasConversation = useHasConversation(listing.id, isClosed);
   const chat = useStartConversation();
   const call = useSellerNumber(listing.id, 'phone', openDialer);
   const whatsapp = useSellerNumber(listing.id, 'whatsapp', (phone) => {
-    const url = resolveApiUrl(`/l/${listing.id}`);
+    const url = getShareUrl(publicUrl, listing.id);
     return openWhatsapp(phone, t('chat.whatsappText', { title: listing.title, url }));
   });
   if (isClosed && !hasConversation) {

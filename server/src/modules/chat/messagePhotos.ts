@@ -1,36 +1,20 @@
 import type { Database } from '../../database/connection';
 import { AppError } from '../../errors';
-import type { Viewer } from '../../viewer';
 import { hasParticipant } from './participation';
 
-/** A photo opens for the two participants, and for a moderator once a report holds it. */
+/** For the two participants only. Moderators open a reported photo through its report. */
 export async function getViewablePhotoKey(
   database: Database,
-  viewer: Viewer,
+  userId: string,
   messageId: string,
 ): Promise<string> {
   const message = await database
     .selectFrom('messages')
     .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
-    .select((eb) => [
-      'photoKey',
-      hasParticipant(viewer.userId).as('isParticipant'),
-      eb
-        .exists(
-          eb
-            .selectFrom('uploadAttachments')
-            .select('targetId')
-            .whereRef('storageKey', '=', 'messages.photoKey')
-            .where('targetType', '=', 'report'),
-        )
-        .as('isReported'),
-    ])
+    .select('photoKey')
     .where('messages.id', '=', messageId)
+    .where(hasParticipant(userId))
     .executeTakeFirst();
-
-  const isModerator = viewer.role === 'moderator' && viewer.status === 'active';
-  if (message?.photoKey && (message.isParticipant || (isModerator && message.isReported))) {
-    return message.photoKey;
-  }
-  throw new AppError('not_found');
+  if (!message?.photoKey) throw new AppError('not_found');
+  return message.photoKey;
 }

@@ -56,7 +56,7 @@ export function registerMessageRoutes(server: HttpServer, context: AppContext): 
     schema: { params: idParamsSchema.extend({ variant: z.enum(IMAGE_VARIANTS) }) },
     handler: async (request, reply) => {
       const { id, variant } = request.params;
-      const storageKey = await getViewablePhotoKey(context.database, getViewer(request), id);
+      const storageKey = await getViewablePhotoKey(context.database, getViewer(request).userId, id);
       const { content, contentType } = await readImageFile(context, storageKey, variant);
       return reply
         .type(contentType)
