@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { Logger } from 'pino';
 
 import type { Adapters, AppContext } from './context';
@@ -41,6 +43,8 @@ export async function buildApp(
   server.addHook('onClose', async () => {
     await worker.stop();
     await io.of('/').adapter.close();
+    // The adapter does not await its last NOTIFY, and an ending pool drops queued queries.
+    await setImmediate();
     await pool.end();
   });
 
