@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { deleteEditDrafts } from '../services/listingForm/formDrafts';
 import {
   deleteListing,
   fetchListing,
@@ -50,5 +51,11 @@ export function useLifecycleAction(id: string): UseMutationResult<Listing, Error
 }
 
 export function useDeleteListing(): UseMutationResult<void, Error, string> {
-  return useMutation({ mutationFn: deleteListing, onSuccess: invalidateListings });
+  return useMutation({
+    mutationFn: deleteListing,
+    onSuccess(_data, id) {
+      void deleteEditDrafts(id);
+      invalidateListings();
+    },
+  });
 }

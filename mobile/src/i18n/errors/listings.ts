@@ -24,7 +24,7 @@ export const listingErrors: MessageTable<keyof typeof LISTING_ERRORS> = {
   photo_required: { fr: 'Ajoutez au moins une photo.', en: 'Add at least one photo.' },
   photo_duplicate: { fr: 'La même photo figure deux fois.', en: 'The same photo appears twice.' },
   photo_limit_exceeded: {
-    fr: '3 photos au maximum, ou 10 avec l’option Photos supplémentaires.',
+    fr: '3 photos au maximum, ou 10 avec l’option Photos en plus.',
     en: 'Use 3 photos at most, or 10 with Extra images.',
   },
   upload_not_found: {

@@ -40,7 +40,7 @@ export const publish = {
   removePhoto: { fr: 'Retirer la photo {{position}}', en: 'Remove photo {{position}}' },
   uploadProgress: { fr: '{{percent}} %', en: '{{percent}}%' },
   uploadFailed: { fr: 'Échec', en: 'Not sent' },
-  extraImages: { fr: 'Photos supplémentaires', en: 'Extra images' },
+  extraImages: { fr: 'Photos en plus', en: 'Extra images' },
   extraImagesSignIn: {
     fr: 'Une annonce gratuite compte 3 photos. Connectez-vous pour en mettre jusqu’à 10 avec cette option payante.',
     en: 'A free listing has 3 photos. Sign in to show up to 10 with this paid option.',

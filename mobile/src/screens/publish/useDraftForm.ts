@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Listing } from '@luumo/contract/listings';
 import isEqual from 'fast-deep-equal';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useActiveProfile, useUser } from '../../hooks/session';
@@ -33,7 +33,8 @@ export function useDraftForm(formId: string, listing: Listing | undefined): Draf
   });
   const { subscribe } = form;
 
-  useEffect(
+  // A layout effect runs before the effects of the fields, which may change values on mount.
+  useLayoutEffect(
     () =>
       subscribe({
         formState: { values: true },

@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { photoStorage } from '../photos/photoStorage';
 import type { FormPhoto, ListingFormValues } from './formValues';
 
-export interface FormDraft {
+interface FormDraft {
   id: string;
   /** Null for a visitor's draft, until that visitor signs in. */
   authorId: string | null;
@@ -53,9 +53,15 @@ export function deleteFormDraft(id: string): void {
   formDraftStore.setState(({ drafts }) => ({ drafts: drafts.filter((draft) => draft.id !== id) }));
 }
 
-export async function deleteFormDrafts(authorId: string): Promise<void> {
+async function deleteMatchingDrafts(isMatch: (draft: FormDraft) => boolean): Promise<void> {
   await formDraftHydration;
-  for (const draft of formDraftStore.getState().drafts) {
-    if (draft.authorId === authorId) deleteFormDraft(draft.id);
-  }
+  for (const { id } of formDraftStore.getState().drafts.filter(isMatch)) deleteFormDraft(id);
+}
+
+export function deleteFormDrafts(authorId: string): Promise<void> {
+  return deleteMatchingDrafts((draft) => draft.authorId === authorId);
+}
+
+export function deleteEditDrafts(listingId: string): Promise<void> {
+  return deleteMatchingDrafts((draft) => draft.editedListingId === listingId);
 }

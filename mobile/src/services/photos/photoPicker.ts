@@ -53,5 +53,5 @@ export async function takeInterruptedPick(): Promise<{
   if (screenPath === null) return null;
   await AsyncStorage.removeItem(SCREEN_PATH_KEY);
   const result = await getPendingResultAsync();
-  return { screenPath, uris: result && 'assets' in result ? getAssetUris(result) : [] };
+  return result && 'assets' in result ? { screenPath, uris: getAssetUris(result) } : null;
 }
