@@ -62,3 +62,21 @@ test('the owner deletes a listing', async ({ stack, openApp }) => {
   await pressButton(page, 'Delete');
   await expect(getVisibleText(page, 'No active ads')).toBeVisible();
 });
+
+test('a weight has a decimal comma in French', async ({ stack, openApp }) => {
+  const { id } = await publishListing(await createAccount(stack), { unitWeightKg: 62.5 });
+  const page = await openApp(`/ad/${id}`, { locale: 'fr-FR' });
+  await expect(getVisibleText(page, '62,5 kg par sac · 240 FCFA le kg')).toBeVisible();
+});
+
+test('the owner of a hidden listing sees the reason', async ({ stack, openApp }) => {
+  const [account, ...reporters] = await Promise.all(
+    Array.from({ length: 4 }, () => createAccount(stack)),
+  );
+  const { id } = await publishListing(account);
+  for (const { api } of reporters)
+    await api.post('/reports', { targetType: 'listing', targetId: id, reason: 'spam' });
+  const page = await openApp(`/ad/${id}`, { account });
+  await expect(page.getByRole('alert')).toContainText('A moderator will review it.');
+  await checkScreen(page, 'listing-hidden');
+});

@@ -106,3 +106,13 @@ test('changes made after a lost response reach the one listing', async ({ stack,
 
   expect((await account.api.get('/me/listings')).data.items).toMatchObject([{ priceXaf: 14000 }]);
 });
+
+test('a visitor’s 4th photo leads through sign-in to Extra images', async ({ stack, openApp }) => {
+  const page = await openApp('/publish');
+  await addPhotos(page, 3);
+  await pressButton(page, 'Add a photo');
+  await checkScreen(page, 'extra-images-visitor');
+  await pressButton(page, 'Sign in');
+  await signUpThroughScreens(page, stack, generateEmail());
+  await expect(getVisibleText(page, 'Up to 10 photos on this listing')).toBeVisible();
+});

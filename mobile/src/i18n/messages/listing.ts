@@ -9,8 +9,8 @@ export const listing = {
   description: { fr: 'Description', en: 'Description' },
   negotiable: { fr: 'Prix négociable', en: 'Negotiable' },
   weightAndPrice: {
-    fr: '{{weight, number}} kg par {{unit}} · {{price}} le kg',
-    en: '{{weight, number}} kg per {{unit}} · {{price}} per kg',
+    fr: '{{weight}} kg par {{unit}} · {{price}} le kg',
+    en: '{{weight}} kg per {{unit}} · {{price}} per kg',
   },
   available: { fr: 'Disponible : {{amount}} {{unit}}', en: 'Available: {{amount}} {{unit}}' },
   postedOn: { fr: 'Publiée le {{date}}', en: 'Posted on {{date}}' },

@@ -17,6 +17,7 @@ import { Icon } from '../../components/kit/Icon';
 import { Divider, Row } from '../../components/kit/Layout';
 import { Text } from '../../components/kit/Text';
 import { useFormat } from '../../hooks/format';
+import { useLanguage } from '../../hooks/language';
 
 interface SummaryCardProps {
   listing: Listing;
@@ -35,6 +36,7 @@ function Fact({ icon, text }: { icon: LucideIcon; text: string }): ReactElement 
 export function SummaryCard({ listing, isOwner }: SummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatXaf, formatUnit, formatInteger, formatRegion, formatDate } = useFormat();
+  const language = useLanguage();
   const { quantity, pricePerKgXaf, viewCount } = listing;
   const isActive = listing.status === 'active';
   const isBoosted = isActive && listing.isPriority;
@@ -59,7 +61,7 @@ export function SummaryCard({ listing, isOwner }: SummaryCardProps): ReactElemen
         <Fact
           icon={Weight}
           text={t('listing.weightAndPrice', {
-            weight: listing.unitWeightKg,
+            weight: listing.unitWeightKg?.toLocaleString(language),
             unit: formatUnit(listing.unit),
             price: formatXaf(pricePerKgXaf),
           })}
