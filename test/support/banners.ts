@@ -5,10 +5,15 @@ import type { Account } from '../../dev/apiClient';
 import { topUpCredits } from './credits';
 import { uploadPhotos } from './listings';
 import type { TestStack } from './testStack';
+import { runUseCase } from './useCases';
 
 export async function postBanner(advertiser: Account, fields: Record<string, unknown> = {}) {
   const [imageKey] = await uploadPhotos(advertiser);
   return (await advertiser.api.post<Banner>('/banners', { imageKey, weeks: 1, ...fields })).data;
+}
+
+export async function listOwnBanners({ api }: Account): Promise<Banner[]> {
+  return (await api.get('/me/banners')).data.items;
 }
 
 /** Buys the advertiser a pack of 50 credits, then submits a banner for review. */
@@ -27,8 +32,6 @@ export async function createLiveBanner(
   fields: Record<string, unknown> = {},
 ) {
   const banner = await submitBanner(stack, advertiser, fields);
-  await stack.app.context.database
-    .transaction()
-    .execute((transaction) => approveBanner(transaction, banner.id, stack.clock.now()));
+  await runUseCase(stack, approveBanner, banner.id);
   return banner;
 }

@@ -7,6 +7,7 @@ import { createAccount } from './accounts';
 import { topUpCredits } from './credits';
 import { publishListing } from './listings';
 import type { TestStack } from './testStack';
+import { runUseCase } from './useCases';
 
 export type PartnerAccount = Account & { profile: Profile };
 
@@ -31,9 +32,7 @@ export async function createPartner(
 ): Promise<PartnerAccount> {
   const account = await createAccount(stack);
   const profile = await createBusinessProfile(account, fields);
-  await stack.app.context.database
-    .transaction()
-    .execute((transaction) => grantPartnerFlag(transaction, profile.id, stack.clock.now()));
+  await runUseCase(stack, grantPartnerFlag, profile.id);
   const { data: user } = await account.api.get('/me');
   return { ...account, user, profile: { ...profile, isPartner: true } };
 }
@@ -54,6 +53,10 @@ export async function requestLink(
 
 export async function updateLink(account: Account, link: { id: string }, status: string) {
   return (await account.api.patch<PartnerLink>(`/partner-links/${link.id}`, { status })).data;
+}
+
+export async function listLinks({ api }: Account, group: string): Promise<PartnerLink[]> {
+  return (await api.get('/partner-links', { params: { group } })).data.items;
 }
 
 /** Buys the seller a pack of 50 credits, spends 5 on the request, and has the partner accept. */
