@@ -53,7 +53,7 @@ test('a banner goes from upload through approval to Home, and on to its end', as
   await pickFromGallery(page, [await drawTestBanner()]);
   await selectOption(page, 'Region', 'Littoral');
   await selectOption(page, 'Category', 'Grains');
-  await selectOption(page, 'Duration', '2 weeks 40 credits · 4,000 XAF');
+  await selectOption(page, 'Duration', '2 weeks 40 credits · 4,000 FCFA');
   await checkScreen(page, 'banners-new');
   await pressButton(page, /^The banner opens/);
   await checkScreen(page, 'banners-destination');
