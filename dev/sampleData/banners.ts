@@ -29,7 +29,7 @@ const BANNERS: SampleBanner[] = [
     listingTitle: 'Tracteur 75 CV d’occasion',
     headline: 'Labourez avant\nles premières pluies',
     caption: 'Tracteurs révisés à Douala',
-    icons: ['tractor', 'sheaf-of-rice'],
+    icons: ['tractor', 'herb'],
     background: '#123F63',
     highlight: '#FFE08A',
     settings: { weeks: 4, targetCategory: 'equipment' },

@@ -67,6 +67,7 @@ test('a business applies to be a partner', async ({ stack, openApp }) => {
   const account = await createAccount(stack);
   await createBusinessProfile(account);
   const page = await openApp('/my/business', { account, locale: 'fr-FR' });
+  await expect(page.getByLabel('Nom de l’entreprise')).toHaveValue('Coopérative du Moungo');
   await pressButton(page, 'Postuler');
   await page.getByLabel('Présentez votre activité').fill('120 membres depuis 2009');
   await checkScreen(page, 'business-application-fr');

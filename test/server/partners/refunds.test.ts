@@ -96,6 +96,12 @@ test('withdrawing the partner flag refunds a pending request', async ({ stack })
   await expectOneRefund(seller);
 });
 
+test('deleting the partner’s account refunds a pending request', async ({ stack }) => {
+  const { seller, partner } = await createPendingLink(stack);
+  await partner.api.delete('/me');
+  await expectOneRefund(seller);
+});
+
 test('deleting the listing refunds its pending request', async ({ stack }) => {
   const { seller, listing } = await createPendingLink(stack);
   await seller.api.delete(`/listings/${listing.id}`);

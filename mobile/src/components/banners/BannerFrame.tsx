@@ -14,10 +14,10 @@ const Frame = styled.View`
 
 const AdvertLabel = styled.View`
   position: absolute;
-  top: 0;
-  right: 0;
-  padding: 2px 10px 2px 8px;
-  border-bottom-left-radius: ${({ theme }) => theme.space.sm}px;
+  top: 6px;
+  right: 6px;
+  padding: 1px ${({ theme }) => theme.space.sm}px;
+  border-radius: ${({ theme }) => theme.radius.pill}px;
   background-color: ${({ theme }) => theme.colors.card};
   pointer-events: none;
 `;

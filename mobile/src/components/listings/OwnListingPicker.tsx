@@ -1,14 +1,10 @@
 import type { OwnListing } from '@luumo/contract/listings';
-import { router } from 'expo-router';
-import PackageOpen from 'lucide-react-native/icons/package-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/format';
 import { useOwnListings } from '../../hooks/listings';
 import { getPagedItems } from '../../hooks/paging';
-import { Button } from '../kit/Button';
-import { EmptyState } from '../kit/EmptyState';
 import { OptionList, type Option } from '../kit/OptionList';
 import { NextPageButton } from '../NextPageButton';
 import { QueryFallback } from '../QueryFallback';
@@ -16,10 +12,15 @@ import { QueryFallback } from '../QueryFallback';
 interface OwnListingPickerProps {
   listingId: string | null | undefined;
   onChange: (listingId: string) => void;
+  emptyState?: ReactElement;
 }
 
 /** Chooses one of the active profile's active listings. */
-export function OwnListingPicker({ listingId, onChange }: OwnListingPickerProps): ReactElement {
+export function OwnListingPicker({
+  listingId,
+  onChange,
+  emptyState,
+}: OwnListingPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatXaf, formatUnit } = useFormat();
   const query = useOwnListings('active');
@@ -39,17 +40,7 @@ export function OwnListingPicker({ listingId, onChange }: OwnListingPickerProps)
       {listings.length > 0 ? (
         <OptionList options={listings.map(buildOption)} value={listingId} onChange={onChange} />
       ) : (
-        <EmptyState
-          icon={PackageOpen}
-          title={t('profiles.noListingsTitle')}
-          body={t('profiles.noListingsBody')}
-        >
-          <Button
-            label={t('profiles.publishListing')}
-            variant="secondary"
-            onPress={() => router.dismissTo('/publish')}
-          />
-        </EmptyState>
+        emptyState
       )}
       <NextPageButton query={query} />
     </>

@@ -3,7 +3,7 @@ import type { MessageTable } from '../messageTable';
 export const partners = {
   recommendedBy: { fr: 'Recommandé par {{name}}', en: 'Recommended by {{name}}' },
   networkTitle: { fr: 'Dans le réseau des partenaires', en: "More from partners' network" },
-  findTab: { fr: 'Trouver', en: 'Find a partner' },
+  findTab: { fr: 'Chercher', en: 'Find a partner' },
   sentTab: { fr: 'Mes demandes', en: 'My requests' },
   incomingTab: { fr: 'Demandes reçues', en: 'Incoming' },
   recommendedTab: { fr: 'Je recommande', en: 'I recommend' },
@@ -36,8 +36,14 @@ export const partners = {
     fr: 'Les annonces que vous acceptez de recommander apparaîtront ici.',
     en: 'The listings you agree to recommend will appear here.',
   },
-  requestTitle: { fr: 'Demander une recommandation', en: 'Ask for a recommendation' },
+  requestTitle: { fr: 'Demander une recommandation', en: 'Ask a partner' },
   chooseListing: { fr: 'Pour quelle annonce ?', en: 'For which listing?' },
+  noListingsTitle: { fr: 'Aucune annonce active', en: 'No active listings' },
+  noListingsBody: {
+    fr: 'Publiez une annonce avec ce profil, ou changez de profil dans Mon compte.',
+    en: 'Publish a listing with this profile, or switch profiles in My account.',
+  },
+  publishListing: { fr: 'Publier une annonce', en: 'Publish a listing' },
   refundRule: {
     fr: 'Vos crédits sont remboursés en cas de refus, ou sans réponse sous {{days}} jours.',
     en: 'You are refunded if the partner declines or does not answer within {{days}} days.',

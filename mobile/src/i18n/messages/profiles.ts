@@ -8,6 +8,7 @@ export const profiles = {
   agro_business: { fr: 'Agro-entreprise', en: 'Agro-business' },
   trader: { fr: 'Commerçant', en: 'Trader' },
   partner: { fr: 'Partenaire de confiance', en: 'Trusted partner' },
+  partnerShort: { fr: 'Partenaire', en: 'Partner' },
   activeProfile: { fr: 'Profil actif', en: 'Active profile' },
   edit: { fr: 'Modifier le profil', en: 'Edit profile' },
   addBusiness: { fr: 'Créer un profil professionnel', en: 'Create a business profile' },
@@ -29,12 +30,6 @@ export const profiles = {
     en: 'What you entered on this screen will be lost.',
   },
   discard: { fr: 'Quitter', en: 'Leave' },
-  noListingsTitle: { fr: 'Aucune annonce active', en: 'No active listings' },
-  noListingsBody: {
-    fr: 'Publiez une annonce avec ce profil, ou changez de profil dans Mon compte.',
-    en: 'Publish a listing with this profile, or switch profiles in My account.',
-  },
-  publishListing: { fr: 'Publier une annonce', en: 'Publish a listing' },
   eligibleTitle: { fr: 'Devenir partenaire de confiance', en: 'Become a trusted partner' },
   eligibleBody: {
     fr: 'Recommandez les annonces des vendeurs que vous connaissez : votre nom s’y affiche. C’est gratuit.',

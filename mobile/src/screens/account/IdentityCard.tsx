@@ -44,7 +44,7 @@ export function IdentityCard(): ReactElement | null {
             <Text variant="small" color="textSecondary">
               {t(`profiles.${businessType ?? 'individual'}`)} · {formatRegion(region)}
             </Text>
-            {isPartner && <Badge icon={BadgeCheck} label={t('profiles.partner')} />}
+            {isPartner && <Badge icon={BadgeCheck} label={t('profiles.partnerShort')} />}
           </FlexColumn>
         </PublicPageLink>
         <IconButton

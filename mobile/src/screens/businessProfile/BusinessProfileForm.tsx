@@ -36,16 +36,16 @@ export function BusinessProfileForm(): ReactElement {
 
   const form = useForm<BusinessDetails>({
     resolver: zodResolver(businessDetailsSchema),
-    defaultValues: {
-      name: profile?.name ?? '',
-      businessType: profile?.businessType ?? undefined,
-      region: (profile ?? activeProfile)?.region,
-    },
+    defaultValues: { name: '', region: activeProfile?.region },
+    // The stored session may predate a change that was made on another phone.
+    values: businessDetailsSchema.safeParse(profile).data,
+    resetOptions: { keepDirtyValues: true },
   });
   const submitForm = form.handleSubmit((details) =>
     profileSave.mutate({ ...details, logoPhotoId }),
   );
-  const hasChanges = form.formState.isDirty || logoPhotoId !== undefined;
+  const hasChanges =
+    Object.keys(form.formState.dirtyFields).length > 0 || logoPhotoId !== undefined;
 
   // An effect, so that the guard below is released before the navigation.
   useEffect(() => {

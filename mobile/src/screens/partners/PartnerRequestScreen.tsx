@@ -1,11 +1,14 @@
 import { PARTNER_ANSWER_DAYS, type Partner } from '@luumo/contract/partners';
 import { PREMIUM_OPTION_CREDITS } from '@luumo/contract/pricing';
 import { router, useLocalSearchParams } from 'expo-router';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PayWithCreditsButton } from '../../components/credits/PayWithCreditsButton';
+import { Button } from '../../components/kit/Button';
 import { Callout } from '../../components/kit/Callout';
+import { EmptyState } from '../../components/kit/EmptyState';
 import { Section } from '../../components/kit/Section';
 import { OwnListingPicker } from '../../components/listings/OwnListingPicker';
 import { PartnerCard } from '../../components/partners/PartnerCard';
@@ -55,7 +58,23 @@ function RequestForm({ partner }: { partner: Partner }): ReactElement {
       />
       <Callout text={t('partners.refundRule', { days: PARTNER_ANSWER_DAYS })} />
       <Section title={t('partners.chooseListing')}>
-        <OwnListingPicker listingId={request?.listingId} onChange={selectListing} />
+        <OwnListingPicker
+          listingId={request?.listingId}
+          onChange={selectListing}
+          emptyState={
+            <EmptyState
+              icon={PackageOpen}
+              title={t('partners.noListingsTitle')}
+              body={t('partners.noListingsBody')}
+            >
+              <Button
+                label={t('partners.publishListing')}
+                variant="secondary"
+                onPress={() => router.dismissTo('/publish')}
+              />
+            </EmptyState>
+          }
+        />
       </Section>
     </Screen>
   );
