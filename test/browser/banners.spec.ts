@@ -122,6 +122,17 @@ test('the carousel advances by itself', async ({ stack, openApp }) => {
   await expect(getAdvert(page)).not.toHaveAttribute('aria-label', firstLabel);
 });
 
+test('the carousel does not advance behind another screen', async ({ stack, openApp }) => {
+  const { page } = await openCarousel(stack, openApp, { reducedMotion: 'no-preference' });
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await expect(page.getByRole('heading', { name: 'My account' })).toBeVisible();
+  await page.clock.runFor(1000);
+  const hiddenAdvert = page.getByLabel(/^Advert: /);
+  const expectedLabel = await hiddenAdvert.getAttribute('aria-label');
+  await page.clock.runFor(7000);
+  expect(await hiddenAdvert.getAttribute('aria-label')).toBe(expectedLabel);
+});
+
 test('under reduced motion the carousel moves only when swiped', async ({ stack, openApp }) => {
   const { page, firstLabel } = await openCarousel(stack, openApp, {
     reducedMotion: 'reduce',
