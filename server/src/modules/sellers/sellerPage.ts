@@ -1,4 +1,4 @@
-import type { Page } from '@luumo/contract/common';
+import type { Page, Timestamp } from '@luumo/contract/common';
 import type { ListingCard } from '@luumo/contract/listings';
 import type { Rating, Seller } from '@luumo/contract/sellers';
 import { sql, type SqlBool } from 'kysely';
@@ -6,6 +6,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { AppContext } from '../../context';
 import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { prepareQuery, type BindParameter } from '../../database/preparedQuery';
 import { AppError } from '../../errors';
 import { buildProfile } from '../accounts/profiles';
 import { buildListingCard, CARD_COLUMNS } from '../listings/cards';
@@ -17,14 +18,17 @@ const HAS_ACTIVE_AUTHOR = sql<SqlBool>`NOT EXISTS (
   WHERE inactive_users.id = ratings.author_user_id AND inactive_users.status <> 'active'
 )`;
 
-export async function getSeller(
-  { database, clock }: AppContext,
-  profileId: string,
-): Promise<Seller> {
+interface SellerValues {
+  profileId: string;
+  now: Timestamp;
+}
+
+const selectSeller = prepareQuery((database, bind: BindParameter<SellerValues>) => {
+  const profileId = bind('profileId', 'uuid');
   const activeListings = database
     .selectFrom('listings')
     .where('listings.profileId', '=', profileId)
-    .where(isPubliclyListed(clock.now()));
+    .where(isPubliclyListed(bind('now', 'timestamptz')));
   const partnerProfileIds = database
     .selectFrom('partnerLinks')
     .select('partnerProfileId')
@@ -40,7 +44,7 @@ export async function getSeller(
     .where('users.status', '=', 'active')
     .orderBy('profiles.name');
 
-  const row = await database
+  return database
     .selectFrom('profiles')
     .innerJoin('users', 'users.id', 'profiles.userId')
     .crossJoinLateral((eb) =>
@@ -65,8 +69,12 @@ export async function getSeller(
       jsonArrayFrom(partners).as('partners'),
     ])
     .where('profiles.id', '=', profileId)
-    .where('users.status', '=', 'active')
-    .executeTakeFirstOrThrow(() => new AppError('not_found'));
+    .where('users.status', '=', 'active');
+});
+
+export async function getSeller(context: AppContext, profileId: string): Promise<Seller> {
+  const [row] = await selectSeller(context, { profileId, now: context.clock.now() });
+  if (!row) throw new AppError('not_found');
   return { ...row, ...buildProfile(row), partners: row.partners.map(buildProfile) };
 }
 
