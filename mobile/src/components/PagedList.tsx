@@ -1,6 +1,7 @@
 import type { Page } from '@luumo/contract/common';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
 import { useIsOnline } from '../hooks/connectivity';
@@ -38,6 +39,8 @@ export function PagedList<Item extends { id: string }>({
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = useMemo(() => getPagedItems(query.data), [query.data]);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   function refreshList(): void {
     setIsRefreshing(true);
@@ -50,6 +53,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
