@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -15,12 +15,14 @@ const Content = styled(Row)`
 
 /** A horizontally scrolling row, for a parent with the standard screen padding. */
 export function ChipRow({
+  ref,
   role,
   children,
-}: PropsWithChildren<{ role?: 'tablist' | 'radiogroup' }>): ReactElement {
+}: PropsWithChildren<{ ref?: Ref<ScrollView>; role?: 'tablist' | 'radiogroup' }>): ReactElement {
   return (
     <Bleed>
       <ScrollView
+        ref={ref}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
