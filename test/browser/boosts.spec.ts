@@ -5,7 +5,7 @@ import { buyBoost, createFundedSeller } from '../support/boosts';
 import { test } from '../support/browserTest';
 import { submitCheckout } from '../support/checkoutScreen';
 import { answerOrder, getBalance } from '../support/credits';
-import { publishListing } from '../support/listings';
+import { publishListing, uploadPhotos } from '../support/listings';
 import { createPartner } from '../support/partners';
 import { checkScreen, getVisibleText, pressButton } from '../support/screens';
 
@@ -52,9 +52,22 @@ test('an expired listing takes priority only with an extension', async ({ stack,
   const { seller, listing } = await createFundedSeller(stack);
   await stack.advanceTime({ days: 31 });
   const page = await openApp(`/ad/${listing.id}/boost`, { account: seller });
-  await expect(page.getByRole('checkbox')).toHaveText([/^Extend duration/]);
+  await expect(page.getByRole('checkbox')).toHaveText([/^Extra images/, /^Extend duration/]);
   await checkScreen(page, 'boost-expired');
 
   await page.getByRole('checkbox', { name: 'Extend duration' }).click();
   await expect(page.getByRole('checkbox', { name: 'Priority' })).toBeVisible();
+});
+
+test('the Extra images sheet returns after a top-up', async ({ stack, openApp }) => {
+  const seller = await createAccount(stack);
+  const listing = await publishListing(seller, { photos: await uploadPhotos(seller, 3) });
+  const page = await openApp(`/ad/${listing.id}/edit`, { account: seller });
+  await pressButton(page, 'Add a photo');
+  await pressButton(page, 'Top up');
+  await answerOrder(stack, await submitCheckout(page, seller, '691234567'), 'succeeded');
+  await pressButton(page, 'Continue');
+
+  await expect(page.getByRole('dialog')).toContainText('Your balance: 50 credits');
+  await checkScreen(page, 'extra-images');
 });
