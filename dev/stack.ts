@@ -3,10 +3,10 @@ import { buildApp, type App } from '@luumo/server/app';
 import { createLogger } from '@luumo/server/logger';
 import { readSettings, type Environment } from '@luumo/server/settings';
 import type { Duration } from 'date-fns';
-import getPort from 'get-port';
 import type { DestinationStream } from 'pino';
 
 import { createAdjustableClock, type AdjustableClock } from './adjustableClock';
+import { findFreePort } from './ports';
 import { startStandIns, type StandIns } from './standIns/startStandIns';
 
 /** The real server with its real adapters, connected to stand-ins and an adjustable clock. */
@@ -25,7 +25,7 @@ export async function startStack(
   logDestination?: DestinationStream,
 ): Promise<Stack> {
   const standIns = await startStandIns();
-  const port = Number(environment.PORT) || (await getPort());
+  const port = Number(environment.PORT) || (await findFreePort());
   const url = `http://localhost:${port}`;
   const settings = readSettings({
     HOST: '127.0.0.1',
