@@ -5,12 +5,14 @@ import { topUpCredits } from '../../support/credits';
 import { publishListing, uploadPhotos } from '../../support/listings';
 import { reportListing } from '../../support/moderation';
 import { createBusinessProfile, createPartner, recommendListing } from '../../support/partners';
+import { verifyPhone } from '../../support/phones';
 import type { TestStack } from '../../support/testStack';
 import type { RequestFixture } from './operations';
 
 /** Creates an owner, and a request for every route that takes the id of something private. */
 export async function createPrivateResources(stack: TestStack) {
   const [owner, seller] = await Promise.all([createAccount(stack), createAccount(stack)]);
+  await verifyPhone(stack, owner);
   const profile = await createBusinessProfile(owner);
   const order = await topUpCredits(stack, owner);
   const banner = await postBanner(owner);
@@ -28,7 +30,6 @@ export async function createPrivateResources(stack: TestStack) {
     'GET /conversations/{id}': { id: conversation.id },
     'GET /conversations/{id}/messages': { id: conversation.id },
     'POST /conversations/{id}/read': { id: conversation.id, body: { sequence: 1 } },
-    'GET /conversations/{id}/rating': { id: conversation.id },
     'PUT /conversations/{id}/rating': { id: conversation.id, body: { stars: 5, comment: '' } },
     'GET /messages/{id}/photo/{variant}': { id: photo.id, variant: 'full.jpg' },
     'POST /messages/{id}/answer': { id: offer.id, body: { status: 'accepted' } },

@@ -12,6 +12,7 @@ import {
   reportListing,
   sendReport,
 } from '../../support/moderation';
+import { verifyPhone } from '../../support/phones';
 import { test } from '../../support/serverTest';
 
 test('the reports on one target are one case', async ({ stack }) => {
@@ -85,6 +86,7 @@ test('a chat photo opens for a moderator only once it is reported', async ({ sta
 test('a reported user is shown with their listings and rating comments', async ({ stack }) => {
   const { seller, buyer, listing } = await createChat(stack);
   const { id } = await agreeOffer(buyer, seller, listing.id);
+  await verifyPhone(stack, buyer);
   await buyer.api.put(`/conversations/${id}/rating`, { stars: 1, comment: 'Voleur' });
   await publishListing(buyer, { title: 'Huile de palme' });
   await sendReport(seller, 'user', buyer.user.id);
