@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+
 import type { ListingCard } from '@luumo/contract/listings';
 import type { SearchPage } from '@luumo/contract/search';
 import { findTown } from '@luumo/contract/towns';
+import { parse } from 'csv-parse/sync';
 
 import { createApiClient } from '../../dev/apiClient';
 import { createAccount } from './accounts';
@@ -8,6 +11,17 @@ import { LISTING_FIELDS, publishListing } from './listings';
 import type { TestStack } from './testStack';
 
 const LISTINGS_PER_SELLER = 40;
+
+/** `path` is relative to the repository root. */
+export function readListingRows(path: string) {
+  const content = readFileSync(new URL(`../../${path}`, import.meta.url));
+  return parse<Record<string, string>>(content, {
+    columns: true,
+    delimiter: ';',
+    comment: '#',
+    comment_no_infix: true,
+  });
+}
 
 /** Publishes in order, changing seller before the daily limit. The region follows from the town. */
 export async function publishListings(stack: TestStack, fieldSets: Record<string, unknown>[]) {

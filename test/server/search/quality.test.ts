@@ -1,23 +1,15 @@
-import { readFileSync } from 'node:fs';
-
-import { parse } from 'csv-parse/sync';
 import { expect } from 'vitest';
 
-import { fetchSearchPage, publishListings } from '../../support/search';
+import { fetchSearchPage, publishListings, readListingRows } from '../../support/search';
 import { test } from '../../support/serverTest';
-
-function readRows(path: string) {
-  const content = readFileSync(new URL(path, import.meta.url));
-  return parse<Record<string, string>>(content, { columns: true, delimiter: ';', comment: '#' });
-}
 
 test('at least 90 of 100 buyers’ searches have the right listing on the first page', async ({
   stack,
   annotate,
 }) => {
-  const searches = readRows('./buyerSearches.csv');
+  const searches = readListingRows('test/server/search/buyerSearches.csv');
   // The sample listings are newer, so they would fill the first page of an imprecise search.
-  const rows = [...searches, ...readRows('../../../dev/sampleData/listings.csv')];
+  const rows = [...searches, ...readListingRows('dev/sampleData/listings.csv')];
   const listings = await publishListings(
     stack,
     rows.map(({ categoryId, town, unit, title, description }) => ({
