@@ -1,16 +1,19 @@
 -- Each index gives one sort order. The columns after id let it apply the other filters by itself.
 CREATE INDEX listings_by_rank
-  ON listings (ranked_at, id, category_id, price_xaf, is_recommended) INCLUDE (region, expires_at, priority_until)
+  ON listings (ranked_at, id, category_id, price_xaf, is_recommended)
+  INCLUDE (region, expires_at, priority_until)
   WHERE status = 'active' AND NOT owner_suspended;
 CREATE INDEX listings_by_region
   ON listings (region, ranked_at, id, category_id, price_xaf, is_recommended)
   INCLUDE (expires_at, priority_until, map_x, map_y)
   WHERE status = 'active' AND NOT owner_suspended;
 CREATE INDEX listings_by_priority
-  ON listings (ranked_at, id, priority_until, category_id, price_xaf, is_recommended) INCLUDE (region, expires_at)
+  ON listings (ranked_at, id, priority_until, category_id, price_xaf, is_recommended)
+  INCLUDE (region, expires_at)
   WHERE status = 'active' AND NOT owner_suspended AND priority_until IS NOT NULL;
 CREATE INDEX listings_by_region_priority
-  ON listings (region, ranked_at, id, priority_until, category_id, price_xaf, is_recommended) INCLUDE (expires_at)
+  ON listings (region, ranked_at, id, priority_until, category_id, price_xaf, is_recommended)
+  INCLUDE (expires_at)
   WHERE status = 'active' AND NOT owner_suspended AND priority_until IS NOT NULL;
 CREATE INDEX listings_by_price
   ON listings (price_xaf, id, region, is_recommended) INCLUDE (expires_at, ranked_at)
@@ -19,8 +22,13 @@ CREATE INDEX listings_by_category_price
   ON listings (category_id, price_xaf, id, region, is_recommended) INCLUDE (expires_at, ranked_at)
   WHERE status = 'active' AND NOT owner_suspended;
 CREATE INDEX listings_by_position
-  ON listings (map_x, map_y, ranked_at, id, category_id, region, price_xaf, is_recommended) INCLUDE (expires_at)
+  ON listings (map_x, map_y, ranked_at, id, category_id, region, price_xaf, is_recommended)
+  INCLUDE (expires_at)
   WHERE status = 'active' AND NOT owner_suspended;
+CREATE INDEX listings_by_recommendation
+  ON listings (ranked_at, id, category_id, region, price_xaf)
+  INCLUDE (expires_at, priority_until, map_x, map_y)
+  WHERE status = 'active' AND NOT owner_suspended AND is_recommended;
 
 -- Without fastupdate there is no pending list for every search to scan.
 CREATE INDEX listings_by_term ON listings USING gin (search_terms) WITH (fastupdate = off)

@@ -57,14 +57,14 @@ function convertToFiller({ tokens }: Phrase): Phrase {
   return { type: 'filler', tokens };
 }
 
-/** Parses a title or a search, where "mais", "son" and "the" are usually products. */
+/** Parses a title or a search, where the AMBIGUOUS_WORDS are usually names. */
 export function parseShortText(tokens: Token[]): Phrase[] {
   return splitPhrases(tokens).map((phrase, index, phrases) =>
     isUsedGrammatically(phrase, index, phrases) ? convertToFiller(phrase) : phrase,
   );
 }
 
-/** Parses a description, where those words are products only with their accent or in a name. */
+/** Parses a description, where those words are names only with their accent or in a longer one. */
 export function parseProse(tokens: Token[]): Phrase[] {
   return splitPhrases(tokens).map((phrase) =>
     isAmbiguous(phrase) ? convertToFiller(phrase) : phrase,

@@ -12,8 +12,8 @@ export const PURPOSE_WORDS = splitNames('pour|avec|sans|contre|for|with|without|
 
 export const CONJUNCTIONS = splitNames('et|ou|and|or');
 
-/** Without their accent, these product names are also common grammatical words. */
-export const AMBIGUOUS_WORDS = splitNames('mais|son|the');
+/** Without their accent, these names are also common grammatical words. */
+export const AMBIGUOUS_WORDS = splitNames('mais|son|the|est');
 
 /** A search ignores these, unless it has no other words. */
 export const FILLER_WORDS = splitNames(

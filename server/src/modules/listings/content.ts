@@ -1,16 +1,11 @@
 import type { ListingFields } from '@luumo/contract/listings';
-import { findTown } from '@luumo/contract/towns';
+import { findTown, roundCoordinate } from '@luumo/contract/towns';
 
 import type { Transaction } from '../../database/connection';
 import { createFieldError } from '../../errors';
 import { assertOwnUploads, setAttachments } from '../media/attachments';
 import { projectCoordinates } from '../search/mapProjection';
 import { buildSearchColumns } from '../search/searchColumns';
-
-/** Two decimals are about 1 km; the point is often a home. */
-function roundCoordinate(degrees: number | null): number | null {
-  return degrees === null ? null : Math.round(degrees * 100) / 100;
-}
 
 export async function getPhotoKeys(transaction: Transaction, listingId: string): Promise<string[]> {
   const photos = await transaction

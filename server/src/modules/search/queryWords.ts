@@ -1,5 +1,5 @@
 import { findCompletions, type Completion } from '../catalogue/completion';
-import { parseShortText } from '../catalogue/phrases';
+import { isContentWord, parseShortText } from '../catalogue/phrases';
 import { findCorrections } from '../catalogue/spelling';
 import type { Token } from '../catalogue/tokens';
 import { createPrefixTerm, type Term } from './terms';
@@ -25,7 +25,7 @@ function getUnknownTokens(tokens: Token[]): Token[] {
 /** Returns the terms that resolveWords may look up in its `listedTerms`. */
 export function getUncertainTerms(tokens: Token[]): Term[] {
   return getUnknownTokens(tokens).flatMap((token) =>
-    token === tokens.at(-1) && token.folded.length > MIN_PREFIX_LENGTH
+    token === tokens.at(-1) && findCorrections(token).length > 0
       ? [token.stem, createPrefixTerm(token.folded)]
       : [token.stem],
   );
@@ -43,18 +43,22 @@ function correctToken(token: Token, index: number, tokens: Token[]): Token {
 function splitUnfinishedEnding(tokens: Token[], listedTerms: ReadonlySet<Term>): ResolvedWords {
   const finished = { tokens, unfinishedTokens: [], completions: [] };
   const lastToken = tokens.at(-1);
-  if (!lastToken || !getUnknownTokens(tokens).includes(lastToken)) return finished;
+  if (!lastToken) return finished;
+  const isInitial = /^[a-z]$/.test(lastToken.folded) && isContentWord(lastToken);
+  if (!isInitial && !getUnknownTokens(tokens).includes(lastToken)) return finished;
 
   const { startIndex, completions } = findCompletions(tokens);
   const continuesName = startIndex < tokens.length - 1;
   if (!continuesName && listedTerms.has(lastToken.stem)) return finished;
-  if (completions.length > 0 && (continuesName || lastToken.folded.length > 1)) {
+  if (completions.length > 0 && (continuesName || !isInitial)) {
     const unfinishedTokens = tokens.slice(startIndex);
     return { tokens: tokens.slice(0, startIndex), unfinishedTokens, completions };
   }
 
   const prefix = createPrefixTerm(lastToken.folded);
-  const isPrefix = listedTerms.has(prefix) || lastToken.folded.length === MIN_PREFIX_LENGTH;
+  const isPrefix =
+    lastToken.folded.length >= MIN_PREFIX_LENGTH &&
+    (listedTerms.has(prefix) || findCorrections(lastToken).length === 0);
   return isPrefix
     ? { tokens: tokens.slice(0, -1), unfinishedTokens: [lastToken], completions: [], prefix }
     : finished;

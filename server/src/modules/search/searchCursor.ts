@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { decodeCursor } from '../../database/pagination';
 import { AppError } from '../../errors';
-import type { SortKey } from './matchQueries';
+import type { SortKey } from './sql/queryShape';
 
 export interface SearchCursor extends SortKey {
   /** The first page dropped the search's details, so the later pages must drop them too. */

@@ -6,9 +6,9 @@ import { createFieldError } from '../../errors';
 import { buildListingCard } from '../listings/cards';
 import { buildKeywords, buildRelaxedKeywords, getAllClauses, type Keywords } from './keywords';
 import { projectCoordinates } from './mapProjection';
-import { selectPageRows } from './pageRows';
 import { getCursorKey, parseSearchCursor, type SearchCursor } from './searchCursor';
 import { resolveSearchTexts } from './searchText';
+import { selectPageRows } from './sql/pageRows';
 import { createFacetTerm, formatTsquery } from './terms';
 
 const NO_KEYWORDS: Keywords = { productIds: [], clauses: [], text: '' };
