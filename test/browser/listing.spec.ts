@@ -78,5 +78,6 @@ test('the owner of a hidden listing sees the reason', async ({ stack, openApp })
     await api.post('/reports', { targetType: 'listing', targetId: id, reason: 'spam' });
   const page = await openApp(`/ad/${id}`, { account });
   await expect(page.getByRole('alert')).toContainText('A moderator will review it.');
+  await expect(page.getByLabel('Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 64);
   await checkScreen(page, 'listing-hidden');
 });

@@ -114,5 +114,5 @@ test('a visitor’s 4th photo leads through sign-in to Extra images', async ({ s
   await checkScreen(page, 'extra-images-visitor');
   await pressButton(page, 'Sign in');
   await signUpThroughScreens(page, stack, generateEmail());
-  await expect(getVisibleText(page, 'Up to 10 photos on this listing')).toBeVisible();
+  await expect(page.getByRole('dialog', { name: 'Extra images' })).toContainText('5 credits');
 });
