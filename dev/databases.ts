@@ -38,6 +38,9 @@ export async function ensureDatabase(name: string): Promise<string> {
 
 export interface TemporaryDatabase {
   url: string;
+  /** Ends every connection to this database, and refuses new ones until `allowConnections`. */
+  cutConnections(): Promise<void>;
+  allowConnections(): Promise<void>;
   drop(): Promise<void>;
 }
 
@@ -45,6 +48,17 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const name = `luumo_temporary_${randomBytes(6).toString('hex')}`;
   return {
     url: await ensureDatabase(name),
+    async cutConnections() {
+      await runServerQuery(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+      await runServerQuery(
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = $1 AND backend_type = 'client backend'`,
+        [name],
+      );
+    },
+    async allowConnections() {
+      await runServerQuery(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+    },
     async drop() {
       await runServerQuery(`DROP DATABASE ${name}`);
     },

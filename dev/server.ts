@@ -1,4 +1,4 @@
-import closeWithGrace from 'close-with-grace';
+import { registerShutdown } from '@luumo/server/shutdown';
 
 import { createConsoleServer } from './console/consoleServer';
 import { DatabaseSetupError, ensureDatabase } from './databases';
@@ -18,8 +18,7 @@ try {
     WEB_ORIGINS: APP_URL,
   });
   const consoleServer = createConsoleServer(stack);
-  closeWithGrace(async ({ err }) => {
-    if (err) console.error(err);
+  registerShutdown(stack.app.context.logger, async () => {
     await consoleServer.close();
     await stack.close();
   });

@@ -9,6 +9,7 @@ import { runSweeps, startWorker } from './jobs/worker';
 import { migrateDatabase } from './migrate';
 import { findViewer } from './modules/auth/sessions';
 import { MODULES } from './modules/modules';
+import { createAdapterPool } from './realtime/adapterPool';
 import { createSocketServer } from './realtime/socketServer';
 import type { AppSettings } from './settings';
 
@@ -28,14 +29,19 @@ export async function buildApp(
   const database = createDatabase(pool);
   await migrateDatabase({ database, pool, logger });
 
-  const io = createSocketServer(pool, logger);
+  // Closing the transports, unlike disconnecting the sockets, makes clients reconnect and fetch
+  // the events that they missed, such as those broadcast while the database was unreachable.
+  function closeTransports(): void {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  }
+
+  const io = createSocketServer(createAdapterPool(pool, closeTransports), logger);
   const context: AppContext = { ...adapters, settings, logger, pool, database, io };
   const server = await createHttpServer(context, (token) => findViewer(context, token));
   for (const serverModule of MODULES) serverModule.registerRoutes?.(server, context);
   io.attach(server.server);
   const worker = await startWorker(context, MODULES);
 
-  // Closing the transports, unlike disconnecting the sockets, makes clients reconnect.
   server.addHook('preClose', (done) => {
     io.engine.close();
     done();

@@ -6,6 +6,8 @@ import {
   type FieldErrors,
 } from '@luumo/contract/errors';
 
+import { isDatabaseOutage } from './database/outages';
+
 interface AppErrorOptions extends ErrorOptions {
   fields?: FieldErrors;
   retryAfterSeconds?: number;
@@ -36,6 +38,11 @@ export class AppError extends Error {
   toResponse(): ErrorResponse {
     return { error: { code: this.code, message: this.message, fields: this.fields } };
   }
+}
+
+export function convertToAppError(error: unknown): AppError {
+  if (error instanceof AppError) return error;
+  return new AppError(isDatabaseOutage(error) ? 'service_unavailable' : 'internal_error');
 }
 
 export function createFieldError(field: string, code: ErrorCode): AppError {

@@ -9,7 +9,7 @@ const listSchema = z
 
 /** Keys are the names of the environment variables; docs/settings.md describes each. */
 const settingsSchema = z.object({
-  DATABASE_URL: textSchema.regex(/^postgres(ql)?:\/\//),
+  DATABASE_URL: textSchema.regex(/^postgres(ql)?:\/\//, 'Must start with postgresql://'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(5).default(12),
   HOST: textSchema.default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
@@ -27,6 +27,7 @@ const settingsSchema = z.object({
   ),
   APPLE_TEAM_ID: textSchema.optional(),
   SENTRY_DSN: z.url({ protocol: /^https?$/ }).optional(),
+  REQUEST_TIMEOUT_MS: z.coerce.number().int().min(1000).max(3_600_000).default(180_000),
   PAYMENT_TIMEOUT_MS: z.coerce.number().int().min(100).max(25_000).default(12_000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   sms: z
@@ -82,7 +83,12 @@ export type Environment = Record<string, string | undefined>;
 /** A group is enabled by any variable with its prefix, and must then be complete. */
 const OPTIONAL_GROUPS = ['sms', 'push', 'mtn', 'orange', 's3'];
 
-export class SettingsError extends Error {}
+export class SettingsError extends Error {
+  /** Each problem starts with the name of its setting. */
+  constructor(problems: string[]) {
+    super(['Invalid settings:', ...problems].join('\n  '));
+  }
+}
 
 function parseEnvironment<Settings>(
   schema: z.ZodType<Settings>,
@@ -97,11 +103,11 @@ function parseEnvironment<Settings>(
     { error: (issue) => (issue.input === undefined ? 'Required but not set' : undefined) },
   );
   if (result.success) return result.data;
-  const lines = result.error.issues.map(
+  const problems = result.error.issues.map(
     ({ path, message }) =>
-      `  ${String(path.findLast((key) => typeof key === 'string'))}: ${message}`,
+      `${String(path.findLast((key) => typeof key === 'string'))}: ${message}`,
   );
-  throw new SettingsError(['Invalid settings:', ...lines].join('\n'));
+  throw new SettingsError(problems);
 }
 
 export function readSettings(environment: Environment = process.env): AppSettings {

@@ -16,6 +16,9 @@ export type Transaction = KyselyTransaction<Tables>;
 export type Row<TableName extends keyof Tables> = Selectable<Tables[TableName]>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+// PostgreSQL then releases the locks of an instance whose machine failed inside a transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 // Rows arrive in the contract's types: counts and sums as numbers, instants as ISO strings.
 const types = new pg.TypeOverrides();
@@ -31,6 +34,9 @@ export function createPool(
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types,
   });
   // Without both listeners, a dropped connection is an unhandled error that ends the process.

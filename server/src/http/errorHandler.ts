@@ -1,12 +1,12 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { AppError } from '../errors';
+import { AppError, convertToAppError } from '../errors';
 
-function convertToAppError(error: FastifyError | AppError): AppError {
+function convertHttpError(error: FastifyError | AppError): AppError {
   if (error instanceof AppError) return error;
   if (error.statusCode === 413) return new AppError('body_too_large');
   if (error.statusCode !== undefined && error.statusCode < 500) return new AppError('bad_request');
-  return new AppError('internal_error');
+  return convertToAppError(error);
 }
 
 export function handleError(
@@ -14,7 +14,7 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const appError = convertToAppError(error);
+  const appError = convertHttpError(error);
   if (appError.statusCode >= 500) {
     request.log.error(
       { err: error, method: request.method, route: request.routeOptions.url },

@@ -1,8 +1,6 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
 import compress from '@fastify/compress';
-import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { MAX_JSON_BYTES, MAX_UPLOAD_BYTES } from '@luumo/contract/limits';
 import createSerializer, { type Schema } from 'fast-json-stringify';
@@ -15,6 +13,9 @@ import { AppError, createValidationError } from '../errors';
 import { authorizeRequest, type ViewerLookup } from './access';
 import { handleError } from './errorHandler';
 import { registerOpenApi } from './openApi';
+import { registerResponseHeaders } from './responseHeaders';
+
+const TIMEOUT_CHECK_INTERVAL_MS = 1000;
 
 export type HttpServer = FastifyInstance<
   Server,
@@ -29,11 +30,18 @@ export async function createHttpServer(
   findViewer: ViewerLookup,
 ): Promise<HttpServer> {
   const loggerInstance: FastifyBaseLogger = logger;
+  const requestTimeout = settings.REQUEST_TIMEOUT_MS;
   const server = fastify({
     loggerInstance,
     // URLs hold search words and callback secrets.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout,
+    connectionTimeout: Math.ceil(requestTimeout / 3),
+    // Node derives its timeout for the headers from this `requestTimeout`.
+    http: { requestTimeout, connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS },
+    // A request that arrives on an open connection during shutdown is served.
+    return503OnClosing: false,
     trustProxy: settings.TRUSTED_PROXIES,
     frameworkErrors: handleError,
   });
@@ -53,24 +61,7 @@ export async function createHttpServer(
     throw new AppError('not_found');
   });
 
-  await server.register(helmet, {
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      // The web app reads picked photos through blob: URLs, and may send crash reports.
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:', 'https:'],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
-  // Sessions are bearer tokens and never cookies, so any origin may call the API.
-  await server.register(cors, {
-    origin: '*',
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['retry-after'],
-    maxAge: 7200,
-  });
+  await registerResponseHeaders(server, settings);
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(multipart, {
     limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 4, fieldSize: 100 },

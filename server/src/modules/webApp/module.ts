@@ -3,6 +3,7 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { RouteShorthandOptions } from 'fastify';
 
+import { AppError } from '../../errors';
 import type { ServerModule } from '../../serverModule';
 
 /** The paths of the app's screens. No API route may start with one of them. */
@@ -26,6 +27,9 @@ const SCREEN_PATHS = [
 /** The export names every file under these directories after a hash of its content. */
 const HASHED_DIRECTORIES = ['_expo', 'assets'];
 
+/** Excludes the source maps, which lie beside the bundles. */
+const PUBLIC_FILE_PATTERN = /\.(js|css|ttf|otf|woff2?|png|jpe?g|webp|svg)$/;
+
 const ROUTE_OPTIONS: RouteShorthandOptions = {
   config: { access: 'public' },
   schema: { hide: true },
@@ -47,8 +51,10 @@ export const webAppModule: ServerModule = {
       server.get<{ Params: { '*': string } }>(
         `/${directory}/*`,
         ROUTE_OPTIONS,
-        ({ params }, reply) =>
-          reply.sendFile(`${directory}/${params['*']}`, { maxAge: '1y', immutable: true }),
+        ({ params: { '*': filePath } }, reply) => {
+          if (!PUBLIC_FILE_PATTERN.test(filePath)) throw new AppError('not_found');
+          return reply.sendFile(`${directory}/${filePath}`, { maxAge: '1y', immutable: true });
+        },
       );
     }
     server.get('/favicon.ico', ROUTE_OPTIONS, (_request, reply) =>

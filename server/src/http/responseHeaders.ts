@@ -1,0 +1,44 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+
+import type { AppSettings } from '../settings';
+
+export async function registerResponseHeaders(
+  server: FastifyInstance,
+  { SENTRY_DSN }: AppSettings,
+): Promise<void> {
+  const crashReportOrigins = SENTRY_DSN ? [new URL(SENTRY_DSN).origin] : [];
+  await server.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      // The web app reads picked photos through data: and blob: URLs.
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:', ...crashReportOrigins],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  // Sessions are bearer tokens and never cookies, so any origin may call the API.
+  await server.register(cors, {
+    origin: '*',
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after'],
+    maxAge: 7200,
+  });
+
+  let isClosing = false;
+  server.addHook('preClose', (done) => {
+    isClosing = true;
+    done();
+  });
+  server.addHook('onSend', (_request, reply, payload, done) => {
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    // A connection that stayed open after its last response would delay the shutdown.
+    if (isClosing) reply.header('connection', 'close');
+    done(null, payload);
+  });
+}
