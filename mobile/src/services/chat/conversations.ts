@@ -33,13 +33,15 @@ export async function markConversationRead(
 }
 
 /** Returns the id of the connection that joined the room, or null if none did. */
-export async function joinConversation(conversationId: string): Promise<string | null> {
+export function joinConversation(conversationId: string): Promise<string | null> {
   const socket = getSocket();
   const socketId = socket.id;
-  if (socketId === undefined) return null;
-  const response = await socket
-    .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-    .emitWithAck('conversation:join', { conversationId })
-    .catch(() => null);
-  return response && 'ok' in response ? socketId : null;
+  if (socketId === undefined) return Promise.resolve(null);
+  return new Promise((resolve) => {
+    socket
+      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+      .emit('conversation:join', { conversationId }, (error, response) =>
+        resolve(error || 'error' in response ? null : socketId),
+      );
+  });
 }

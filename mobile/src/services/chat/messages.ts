@@ -15,14 +15,16 @@ export async function fetchMessages(
 }
 
 /** Returns null on any failure: the HTTP fallback then stores the message or reports why not. */
-export async function emitMessage(message: MessageCreate): Promise<Message | null> {
+export function emitMessage(message: MessageCreate): Promise<Message | null> {
   const socket = getSocket();
-  if (!socket.connected) return null;
-  const response = await socket
-    .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-    .emitWithAck('message:send', message)
-    .catch(() => null);
-  return response && 'id' in response ? response : null;
+  if (!socket.connected) return Promise.resolve(null);
+  return new Promise((resolve) => {
+    socket
+      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+      .emit('message:send', message, (error, response) =>
+        resolve(error || 'error' in response ? null : response),
+      );
+  });
 }
 
 export async function postMessage(message: MessageCreate): Promise<Message> {
