@@ -9,7 +9,7 @@ import { getParticipants, type ConversationRestrictions } from './participation'
 
 /** The error code of a block between two users, or null. The user's own block takes precedence. */
 export function selectBlockReason(
-  userId: string,
+  userId: string | Expression<string>,
   otherUserId: Expression<string>,
 ): RawBuilder<ConversationRestrictions['blockReason']> {
   return sql`CASE

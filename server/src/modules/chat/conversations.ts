@@ -1,11 +1,13 @@
 import type { Conversation, ConversationsQuery } from '@luumo/contract/chat';
 import type { Page, Timestamp } from '@luumo/contract/common';
 import { getMediaPath } from '@luumo/contract/media';
+import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { AppContext } from '../../context';
-import type { Database, Row } from '../../database/connection';
+import type { Row } from '../../database/connection';
 import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { prepareQuery } from '../../database/preparedQuery';
 import { AppError } from '../../errors';
 import { getEffectiveStatus, isPubliclyViewable } from '../listings/visibility';
 import { selectBlockReason } from './blocks';
@@ -39,14 +41,27 @@ interface ConversationRow
   listing: Pick<Row<'listings'>, (typeof LISTING_COLUMNS)[number]> | null;
 }
 
-function listConversationRows(
-  database: Database,
-  userId: string,
-  conversationIds: string[],
-): Promise<ConversationRow[]> {
+interface ConversationLookup {
+  userId: string;
+  conversationIds: string[];
+}
+
+const listConversationRows = prepareQuery<ConversationLookup, ConversationRow>((database, bind) => {
+  const userId = bind('userId', 'uuid');
   return database
     .selectFrom('conversations')
-    .innerJoin('conversationParticipants as viewer', 'viewer.conversationId', 'conversations.id')
+    .innerJoinLateral(
+      // The limit forces a lookup by primary key, instead of a scan of the user's whole inbox.
+      (eb) =>
+        eb
+          .selectFrom('conversationParticipants')
+          .select(['readSequence', 'unreadCount', 'lastActivityAt'])
+          .whereRef('conversationId', '=', 'conversations.id')
+          .where('userId', '=', userId)
+          .limit(sql.lit(1))
+          .as('viewer'),
+      (join) => join.onTrue(),
+    )
     .innerJoin('users', (join) => join.on('users.id', '=', selectCounterpartId(userId)))
     .selectAll('conversations')
     .select((eb) => [
@@ -76,12 +91,10 @@ function listConversationRows(
           .whereRef('listings.id', '=', 'conversations.listingId'),
       ).as('listing'),
     ])
-    .where((eb) => eb('conversations.id', '=', eb.fn.any(eb.val(conversationIds))))
-    .where('viewer.userId', '=', userId)
+    .where(sql<boolean>`conversations.id = ANY (${bind('conversationIds', 'uuid[]')}::uuid[])`)
     .orderBy('viewer.lastActivityAt', 'desc')
-    .orderBy('conversations.id', 'desc')
-    .execute();
-}
+    .orderBy('conversations.id', 'desc');
+});
 
 /** A seller appears under the profile that owns the listing, and a buyer under their own name. */
 function buildConversation(
@@ -118,14 +131,14 @@ function buildConversation(
 
 /** Returns the given conversations in inbox order, without those of other users. */
 async function loadConversations(
-  { database, clock }: AppContext,
+  context: AppContext,
   userId: string,
   conversationIds: string[],
 ): Promise<Conversation[]> {
-  const rows = await listConversationRows(database, userId, conversationIds);
-  const lastMessages = await listLastMessages(database, rows);
+  const rows = await listConversationRows(context, { userId, conversationIds });
+  const lastMessages = await listLastMessages(context, rows);
   return rows.map((row) => ({
-    ...buildConversation(row, clock.now()),
+    ...buildConversation(row, context.clock.now()),
     lastMessage: lastMessages.find(({ conversationId }) => conversationId === row.id) ?? null,
   }));
 }

@@ -2,7 +2,9 @@ import type { Message, MessagesQuery } from '@luumo/contract/chat';
 import { PAGE_SIZE, type Page } from '@luumo/contract/common';
 import { sql } from 'kysely';
 
+import type { AppContext } from '../../context';
 import type { Database, Row } from '../../database/connection';
+import { prepareQuery } from '../../database/preparedQuery';
 import { getParticipants } from './participation';
 
 /** Names each field, because a socket event does not pass through a response schema. */
@@ -51,16 +53,20 @@ export async function listMessages(
   };
 }
 
+const listMessagesAt = prepareQuery<{ ids: string[]; sequences: number[] }, Row<'messages'>>(
+  (database, bind) =>
+    database.selectFrom('messages').selectAll().where(sql<boolean>`(conversation_id, sequence) IN (
+      SELECT * FROM unnest(${bind('ids', 'uuid[]')}, ${bind('sequences', 'integer[]')})
+    )`),
+);
+
 export async function listLastMessages(
-  database: Database,
+  context: AppContext,
   conversations: Pick<Row<'conversations'>, 'id' | 'lastSequence'>[],
 ): Promise<Message[]> {
-  const ids = conversations.map(({ id }) => id);
-  const sequences = conversations.map(({ lastSequence }) => lastSequence);
-  const { rows } = await sql<Row<'messages'>>`
-    SELECT messages.*
-    FROM unnest(${ids}::uuid[], ${sequences}::integer[]) AS latest (conversation_id, sequence)
-    JOIN messages USING (conversation_id, sequence)
-  `.execute(database);
+  const rows = await listMessagesAt(context, {
+    ids: conversations.map(({ id }) => id),
+    sequences: conversations.map(({ lastSequence }) => lastSequence),
+  });
   return rows.map(buildMessage);
 }

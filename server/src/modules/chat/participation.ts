@@ -1,6 +1,6 @@
 import type { ReadOnlyReason } from '@luumo/contract/chat';
 import type { ListingStatus } from '@luumo/contract/listings';
-import { expressionBuilder, type ExpressionWrapper, type SqlBool } from 'kysely';
+import { expressionBuilder, type Expression, type ExpressionWrapper, type SqlBool } from 'kysely';
 
 import type { Database, Row } from '../../database/connection';
 import type { Tables } from '../../database/tables';
@@ -15,7 +15,9 @@ export function hasParticipant(userId: string): ConversationExpression<SqlBool> 
   return eb.or({ 'conversations.buyerUserId': userId, 'conversations.sellerUserId': userId });
 }
 
-export function selectCounterpartId(userId: string): ConversationExpression<string> {
+export function selectCounterpartId(
+  userId: string | Expression<string>,
+): ConversationExpression<string> {
   return eb
     .case()
     .when('conversations.buyerUserId', '=', userId)
