@@ -6,5 +6,6 @@ import { startApp } from './src/start';
 
 startApp({
   apiUrl: getApiUrl(),
-  pushService: Platform.OS === 'web' ? null : createDevicePushService(),
+  // On import, the library subscribes to token changes, which a browser does not support.
+  pushService: Platform.OS === 'web' ? null : createDevicePushService(import('expo-notifications')),
 });

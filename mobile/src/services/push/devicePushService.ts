@@ -50,9 +50,7 @@ function subscribeToMessages(
 }
 
 /** No notification handler is set, so the library shows no push while the app is open. */
-export function createDevicePushService(): PushService {
-  // Importing the library subscribes to token changes, which a browser does not support.
-  const libraryPromise = import('expo-notifications');
+export function createDevicePushService(libraryPromise: Promise<Library>): PushService {
   return {
     async getPermission() {
       const library = await libraryPromise;
