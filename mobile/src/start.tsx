@@ -1,4 +1,6 @@
 import './polyfills';
+// Routes load lazily, and this module must subscribe before any sign-out.
+import './services/recentSearches';
 
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';

@@ -1,9 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
 
 import type { Session } from '@luumo/contract/auth';
+import type { Timestamp } from '@luumo/contract/common';
 
 import type { AppContext } from '../../context';
 import type { Transaction } from '../../database/connection';
+import { prepareQuery, type BindParameter } from '../../database/preparedQuery';
 import { AppError } from '../../errors';
 import { getSessionRoom } from '../../realtime/rooms';
 import { addDuration } from '../../time';
@@ -30,18 +32,23 @@ export function createSession({ database, clock }: AppContext, userId: string): 
   });
 }
 
-export function findViewer(
-  { database, clock }: AppContext,
-  token: string,
-): Promise<Viewer | undefined> {
-  return database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.userId', 'sessions.id as sessionId', 'users.role', 'users.status'])
-    .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', clock.now())
-    .where('users.status', '<>', 'deleted')
-    .executeTakeFirst();
+const selectViewer = prepareQuery(
+  (database, bind: BindParameter<{ tokenHash: string; now: Timestamp }>) =>
+    database
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['sessions.userId', 'sessions.id as sessionId', 'users.role', 'users.status'])
+      .where('tokenHash', '=', bind('tokenHash', 'text'))
+      .where('expiresAt', '>', bind('now', 'timestamptz'))
+      .where('users.status', '<>', 'deleted'),
+);
+
+export async function findViewer(context: AppContext, token: string): Promise<Viewer | undefined> {
+  const [viewer] = await selectViewer(context, {
+    tokenHash: hashToken(token),
+    now: context.clock.now(),
+  });
+  return viewer;
 }
 
 /** Takes the user's lock, and keeps the session from being revoked until the transaction ends. */

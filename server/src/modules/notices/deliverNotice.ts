@@ -1,8 +1,10 @@
+import type { Timestamp } from '@luumo/contract/common';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { PushMessage } from '../../adapters/push/pushGateway';
 import type { AppContext } from '../../context';
 import type { Row } from '../../database/connection';
+import { prepareQuery, type BindParameter } from '../../database/preparedQuery';
 import { enqueueJob, type JobPayloads } from '../../jobs/queue';
 import { getUserRoom } from '../../realtime/rooms';
 import { resolveLanguage } from '../accounts/language';
@@ -17,28 +19,25 @@ interface Delivery extends Row<'notices'>, RecipientSettings {
   devices: Device[];
 }
 
-function findDelivery(
-  { database, clock }: AppContext,
-  noticeId: string,
-): Promise<Delivery | undefined> {
-  return database
-    .selectFrom('notices')
-    .innerJoin('users', 'users.id', 'notices.userId')
-    .selectAll('notices')
-    .select(['users.language', 'users.deviceLanguage', 'users.mutedTopics'])
-    .select((eb) =>
-      jsonArrayFrom(
-        eb
-          .selectFrom('sessions')
-          .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
-          .selectAll('pushTokens')
-          .whereRef('sessions.userId', '=', 'notices.userId')
-          .where('sessions.expiresAt', '>', clock.now()),
-      ).as('devices'),
-    )
-    .where('notices.id', '=', noticeId)
-    .executeTakeFirst();
-}
+const selectDelivery = prepareQuery(
+  (database, bind: BindParameter<{ noticeId: string; now: Timestamp }>) =>
+    database
+      .selectFrom('notices')
+      .innerJoin('users', 'users.id', 'notices.userId')
+      .selectAll('notices')
+      .select(['users.language', 'users.deviceLanguage', 'users.mutedTopics'])
+      .select((eb) =>
+        jsonArrayFrom(
+          eb
+            .selectFrom('sessions')
+            .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
+            .selectAll('pushTokens')
+            .whereRef('sessions.userId', '=', 'notices.userId')
+            .where('sessions.expiresAt', '>', bind('now', 'timestamptz')),
+        ).as('devices'),
+      )
+      .where('notices.id', '=', bind('noticeId', 'uuid')),
+);
 
 function buildPushMessage(delivery: Delivery, device: Device): PushMessage {
   return {
@@ -84,7 +83,7 @@ export async function deliverNotice(
   context: AppContext,
   { noticeId }: JobPayloads['deliver_notice'],
 ): Promise<void> {
-  const delivery = await findDelivery(context, noticeId);
+  const [delivery] = await selectDelivery(context, { noticeId, now: context.clock.now() });
   if (!delivery) return;
   context.io.to(getUserRoom(delivery.userId)).emit('notice:new', {
     id: delivery.id,
@@ -98,7 +97,7 @@ export async function retryPush(
   context: AppContext,
   { noticeId, sessionId, failureCount }: JobPayloads['retry_push'],
 ): Promise<void> {
-  const delivery = await findDelivery(context, noticeId);
+  const [delivery] = await selectDelivery(context, { noticeId, now: context.clock.now() });
   const device = delivery?.devices.find((candidate) => candidate.sessionId === sessionId);
   if (delivery && device) await pushToDevice(context, delivery, device, failureCount);
 }
