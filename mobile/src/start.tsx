@@ -1,5 +1,6 @@
 import './polyfills';
-// Routes load lazily, and this module must subscribe before any sign-out.
+// Routes load lazily, and these modules must subscribe before any sign-out.
+import './services/exportFile';
 import './services/recentSearches';
 
 import { registerRootComponent } from 'expo';
