@@ -1,6 +1,6 @@
 import type { Account } from '../../dev/apiClient';
+import { listNotices } from './notices';
 
-export async function getNoticesOfKind({ api }: Account, kind: string) {
-  const { data } = await api.get('/notices');
-  return data.items.filter((notice: { kind: string }) => notice.kind === kind);
+export async function getNoticesOfKind(account: Account, kind: string) {
+  return (await listNotices(account)).filter((notice) => notice.kind === kind);
 }

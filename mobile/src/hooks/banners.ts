@@ -18,9 +18,9 @@ interface BannerInput extends BannerSettings {
   photoId: string;
 }
 
-function invalidateBannersAndCredits(): void {
-  void queryClient.invalidateQueries({ queryKey: ['banners'] });
+async function invalidateBannersAndCredits(): Promise<void> {
   void queryClient.invalidateQueries({ queryKey: ['credits'] });
+  await queryClient.invalidateQueries({ queryKey: ['banners'] });
 }
 
 export function useLiveBanners(query: LiveBannersQuery): UseQueryResult<LiveBanner[]> {
@@ -36,10 +36,10 @@ export function useCreateBanner(): UseMutationResult<Banner, Error, BannerInput>
   return useMutation({
     mutationFn: async ({ photoId, ...fields }) =>
       createBanner({ ...fields, imageKey: await uploadPhoto(photoId) }),
-    onSettled: invalidateBannersAndCredits,
+    onSettled: () => void invalidateBannersAndCredits(),
   });
 }
 
 export function useCancelBanner(): UseMutationResult<Banner, Error, string> {
-  return useMutation({ mutationFn: cancelBanner, onSettled: invalidateBannersAndCredits });
+  return useMutation({ mutationFn: cancelBanner, onSuccess: invalidateBannersAndCredits });
 }

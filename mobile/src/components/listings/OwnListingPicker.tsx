@@ -1,6 +1,5 @@
 import type { OwnListing } from '@luumo/contract/listings';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/format';
 import { useOwnListings } from '../../hooks/listings';
@@ -21,7 +20,6 @@ export function OwnListingPicker({
   onChange,
   emptyState,
 }: OwnListingPickerProps): ReactElement {
-  const { t } = useTranslation();
   const { formatXaf, formatUnit } = useFormat();
   const query = useOwnListings('active');
   if (!query.data) return <QueryFallback query={query} />;

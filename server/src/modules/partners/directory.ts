@@ -58,10 +58,11 @@ export async function searchPartners(
     .limit(PAGE_ROW_LIMIT);
 
   if (listingId) {
-    query = query.where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('partnerLinks')
+    query = query.where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('partnerLinks')
             .select('partnerLinks.id')
             .whereRef('partnerProfileId', '=', 'profiles.id')
             .where('listingId', '=', listingId)
