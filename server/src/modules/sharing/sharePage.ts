@@ -8,25 +8,29 @@ import { formatUnit } from '@luumo/contract/units';
 import Mustache from 'mustache';
 
 import type { AppContext } from '../../context';
-import type { Row } from '../../database/connection';
+import { prepareQuery, type BindParameter } from '../../database/preparedQuery';
+import { CARD_COLUMNS } from '../listings/cards';
 import { getEffectiveStatus, isPubliclyViewable } from '../listings/visibility';
 import { PAGE_TEMPLATE } from './pageTemplate';
 import { PAGE_TEXTS } from './pageTexts';
 
-type SharedListing = Row<'listings'> & { sellerName: string };
+const selectSharedListing = prepareQuery((database, bind: BindParameter<{ listingId: string }>) =>
+  database
+    .selectFrom('listings')
+    .innerJoin('profiles', 'profiles.id', 'listings.profileId')
+    .select(CARD_COLUMNS)
+    .select(['description', 'status', 'expiresAt', 'ownerSuspended', 'profiles.name as sellerName'])
+    .where('listings.id', '=', bind('listingId', 'uuid')),
+);
+
+type SharedListing = Awaited<ReturnType<typeof selectSharedListing>>[number];
 
 export async function findSharedListing(
-  { database }: AppContext,
+  context: AppContext,
   listingId: string,
 ): Promise<SharedListing | undefined> {
   if (!idSchema.safeParse(listingId).success) return undefined;
-  const listing = await database
-    .selectFrom('listings')
-    .innerJoin('profiles', 'profiles.id', 'listings.profileId')
-    .selectAll('listings')
-    .select('profiles.name as sellerName')
-    .where('listings.id', '=', listingId)
-    .executeTakeFirst();
+  const [listing] = await selectSharedListing(context, { listingId });
   return listing && isPubliclyViewable(listing) ? listing : undefined;
 }
 
