@@ -78,7 +78,12 @@ export const OTHER: readonly ProductGroup[] = [
       ['cocoa_butter', 'kg', 'beurre de cacao', 'cocoa butter'],
       ['cocoa_powder', 'kg', 'poudre de cacao|cacao en poudre', 'cocoa powder'],
       ['groundnut_paste', 'bucket', 'pâte d’arachide', 'groundnut paste|peanut butter'],
-      ['tomato_paste', 'carton', 'concentré de tomate|purée de tomate', 'tomato paste'],
+      [
+        'tomato_paste',
+        'carton',
+        'concentré de tomate|tomate concentrée|purée de tomate',
+        'tomato paste',
+      ],
       ['plantain_chips', 'carton', 'chips de plantain', 'plantain chips'],
       ['palm_wine', 'litre', 'vin de palme|vin de raphia', 'palm wine|raffia wine', 'matango'],
       ['juice', 'litre', 'jus', 'juice'],

@@ -23,4 +23,5 @@ export const KEYWORD_LISTINGS = [
   { title: 'Silures vivants' },
   { title: 'Fresh eru' },
   { title: 'Manioc râpé' },
+  { title: 'Huile pressée' },
 ];

@@ -67,6 +67,7 @@ testSearches('a general name finds its kinds and nothing that only mentions it',
 
 testSearches('a participle is not the tool of the same spelling', {
   manioc: ['Manioc râpé'],
+  huile: ['Huile pressée'],
   grater: [],
 });
 

@@ -2,7 +2,7 @@ import { getNameTokens, LEXICON_ENTRIES, type LexiconEntry } from './lexicon';
 import { isParticiple, type Token } from './tokens';
 
 const MIN_CORRECTED_LENGTH = 4;
-/** From this length, a correction may change the first letter or move one letter. */
+/** From this length, a correction may change the first letter or make two edits. */
 const LONG_WORD_LENGTH = 6;
 
 function getWords(entries: LexiconEntry[]): Token[] {
@@ -38,20 +38,26 @@ for (const word of getWords(LEXICON_ENTRIES)) {
 
 /** Repairs doubled and undoubled letters ("carrote"), which is safe enough for listings too. */
 export function normalizeSpelling(token: Token): Token {
-  if (knownStems.has(token.stem) || isParticiple(token)) return token;
+  // "Pelé" is no "pelle", and "pressée" no "presse".
+  if (knownStems.has(token.stem) || isParticiple(token) || token.stem.endsWith('ee')) return token;
   const collapsedStem = collapseDoubleLetters(token.stem);
   if (collapsedStem.length < MIN_CORRECTED_LENGTH) return token;
   return productWordsByCollapsedStem.get(collapsedStem) ?? token;
 }
 
 /** `typed` and `known` must share a deletion. */
-function isPlausibleTypo(typed: string, known: string): boolean {
-  if (typed.length >= LONG_WORD_LENGTH) return true;
-  if (typed[0] !== known[0]) return false;
+function isOneEditApart(typed: string, known: string): boolean {
   if (typed.length !== known.length) return true;
   const differenceCount = [...typed].filter((letter, index) => letter !== known[index]).length;
   const hasSameLetters = [...typed].sort().join('') === [...known].sort().join('');
-  return differenceCount === 1 || hasSameLetters;
+  return differenceCount === 1 || (differenceCount === 2 && hasSameLetters);
+}
+
+function isPlausibleTypo(typed: string, known: string): boolean {
+  const hasSameInitial = typed[0] === known[0];
+  return typed.length >= LONG_WORD_LENGTH
+    ? hasSameInitial || isOneEditApart(typed, known)
+    : hasSameInitial && isOneEditApart(typed, known);
 }
 
 /** Returns the lexicon's words of which `token` may be a mistyping. */

@@ -23,7 +23,7 @@ export const FILLER_WORDS = splitNames(
   'prix|combien|coûte|pas|moins|cher|chère|bon|bonne|meilleur|marché|promo|qualité|bien|très',
   'disponible|dispo|urgent|svp|stp|s’il vous plaît|bonjour|merci|détail|quantité|stock|lot',
   'près|proche|autour|vers|chez|dans|sur|par|ville|région|Cameroun|c’est|qui est|quel est|est-ce',
-  'produit|variété|race|beau|belle|fête|Tabaski|Noël|product|variety|breed|fine|Christmas',
+  'produit|grain|variété|race|beau|belle|fête|Tabaski|Noël|product|variety|breed|fine|Christmas',
   'i|im|am|we|my|an|any|some|is|are|do|can|to|at|who|what|where|how much|has|have|get',
   'looking|want|wanted|need|needed|find|buy|buying|sell|selling|sale|seller|supplier|dealer',
   'price|cost|cheap|cheapest|affordable|good|best|nice|quality|well|very|wholesale|retail|bulk',

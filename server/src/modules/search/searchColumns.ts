@@ -9,7 +9,7 @@ import { formatTsvector } from './terms';
 /** Increase this after a code change that alters the result of buildSearchColumns. */
 const ANALYZER_REVISION = 1;
 
-/** Changes with the catalogue and the vocabulary. A sweep reindexes listings of other versions. */
+/** Changes with any entry of the lexicon. A sweep reindexes listings of other versions. */
 export const INDEX_VERSION = createHash('sha256')
   .update(JSON.stringify([ANALYZER_REVISION, LEXICON_ENTRIES]))
   .digest()
