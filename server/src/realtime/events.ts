@@ -53,6 +53,10 @@ export function registerEventHandlers(
   }
 
   context.io.on('connection', (socket) => {
-    socket.onAny((name: unknown, ...args: unknown[]) => void handleEvent(socket, name, args));
+    // One event at a time, so that a burst keeps its order and holds one database connection.
+    let previousEvent = Promise.resolve();
+    socket.onAny((name: unknown, ...args: unknown[]) => {
+      previousEvent = previousEvent.then(() => handleEvent(socket, name, args));
+    });
   });
 }

@@ -70,6 +70,18 @@ test('the HTTP fallback after a lost acknowledgement gives one message and one p
   expect(await getPushes(stack, token)).toHaveLength(1);
 });
 
+test('a burst of messages on one socket is stored in the order sent', async ({ stack }) => {
+  const { buyer, conversationId } = await createChat(stack);
+  const socket = await connectSocket(stack, buyer);
+  const expectedSequences = Array.from({ length: 40 }, (_, index) => index + 1);
+
+  const messages = await Promise.all(
+    expectedSequences.map(() => socket.emitWithAck('message:send', buildText(conversationId))),
+  );
+
+  expect(messages.map(({ sequence }) => sequence)).toEqual(expectedSequences);
+});
+
 test('a recipient whose socket lingers still gets the push', async ({ stack }) => {
   const { seller, buyer, conversationId } = await createChat(stack);
   const token = await registerPushToken(seller);
