@@ -4,12 +4,13 @@ import type { AppContext } from '../../context';
 import { buildPage } from '../../database/pagination';
 import { createFieldError } from '../../errors';
 import { buildListingCard } from '../listings/cards';
-import { buildKeywords, buildRelaxedKeywords, getAllClauses, type Keywords } from './keywords';
+import { getAllClauses, type Keywords } from './keywords';
 import { projectCoordinates } from './mapProjection';
 import { getCursorKey, parseSearchCursor, type SearchCursor } from './searchCursor';
-import { resolveSearchTexts } from './searchText';
+import { getDefaultParse, parseSearchText, type ParsedText } from './searchText';
+import { findListedTerms } from './sql/listedTerms';
 import { selectPageRows } from './sql/pageRows';
-import { createFacetTerm, formatTsquery } from './terms';
+import { createFacetTerm, formatTsquery, type Term } from './terms';
 
 const NO_KEYWORDS: Keywords = { productIds: [], clauses: [], text: '' };
 const EMPTY_PAGE: SearchPage = { items: [], nextCursor: null, correctedQuery: null };
@@ -24,11 +25,13 @@ function buildTsquery(keywords: Keywords, { region, category }: SearchQuery): st
   ]);
 }
 
+/** The page is empty if a public listing has any of `absentTerms`. */
 async function fetchPage(
   context: AppContext,
   query: SearchQuery,
   keywords: Keywords,
   cursor: SearchCursor,
+  absentTerms: Term[] = [],
 ): Promise<SearchPage> {
   const { sort = 'newest', lat = 0, lng = 0 } = query;
   const now = context.clock.now();
@@ -36,6 +39,7 @@ async function fetchPage(
     now,
     productIds: keywords.productIds,
     tsquery: buildTsquery(keywords, query),
+    absentTsquery: absentTerms.length > 0 ? formatTsquery([absentTerms]) : '',
     afterSortValue: cursor.sortValue,
     afterRankedAt: cursor.rankedAt,
     afterId: cursor.id,
@@ -50,24 +54,31 @@ async function fetchPage(
   };
 }
 
+function addCorrection(page: SearchPage, { isCorrected, keywords }: ParsedText): SearchPage {
+  return isCorrected ? { ...page, correctedQuery: keywords.text } : page;
+}
+
 export async function searchListings(context: AppContext, query: SearchQuery): Promise<SearchPage> {
   const { q, sort = 'newest' } = query;
   if (sort === 'nearest' && query.lat === undefined) throw createFieldError('lat', 'required');
   if (sort === 'nearest' && query.lng === undefined) throw createFieldError('lng', 'required');
   const cursor = parseSearchCursor(sort, query.cursor);
-  const words = q ? (await resolveSearchTexts(context, [q])).get(q) : undefined;
-  if (!words) return fetchPage(context, query, NO_KEYWORDS, cursor);
+  if (!q) return fetchPage(context, query, NO_KEYWORDS, cursor);
 
-  if (!cursor.isRelaxed) {
-    const keywords = buildKeywords(words);
-    if (keywords.productIds.length === 0 && keywords.clauses.length === 0) return EMPTY_PAGE;
-    const page = await fetchPage(context, query, keywords, cursor);
-    if (page.items.length > 0 || query.cursor) {
-      return { ...page, correctedQuery: words.isCorrected ? keywords.text : null };
-    }
+  // A correction or completion is usually right, so one query both checks it and reads its page.
+  const assumed = getDefaultParse(q);
+  if (!cursor.isRelaxed && (assumed.isCorrected || assumed.isCompleted)) {
+    const page = await fetchPage(context, query, assumed.keywords, cursor, assumed.uncertainTerms);
+    if (page.items.length > 0) return addCorrection(page, assumed);
   }
 
-  const relaxedKeywords = buildRelaxedKeywords(words);
+  const parsed = parseSearchText(q, await findListedTerms(context, assumed.uncertainTerms));
+  const { keywords, relaxedKeywords } = parsed;
+  if (keywords.productIds.length === 0 && keywords.clauses.length === 0) return EMPTY_PAGE;
+  if (!cursor.isRelaxed) {
+    const page = await fetchPage(context, query, keywords, cursor);
+    if (page.items.length > 0 || query.cursor) return addCorrection(page, parsed);
+  }
   return relaxedKeywords
     ? fetchPage(context, query, relaxedKeywords, { ...cursor, isRelaxed: true })
     : EMPTY_PAGE;

@@ -9,6 +9,8 @@ export interface SearchValues extends SearchQuery {
   productIds: string[];
   /** All the keywords, or empty if there are none besides `productIds`. */
   tsquery: string;
+  /** Unless this is empty, no public listing may match it, or the page has no rows. */
+  absentTsquery: string;
   mapX: number;
   mapY: number;
   afterSortValue: number;
@@ -40,6 +42,7 @@ export type FilterName = (typeof FILTER_NAMES)[number];
 export interface QueryShape {
   hasProducts: boolean;
   hasTsquery: boolean;
+  hasAbsentTsquery: boolean;
   /** `nearby` is the nearest sort, limited to the closest positions. */
   order: SortOrder | 'nearby';
   filterNames: FilterName[];
@@ -49,6 +52,7 @@ export function getQueryShape(values: SearchValues): QueryShape {
   return {
     hasProducts: values.productIds.length > 0,
     hasTsquery: values.tsquery !== '',
+    hasAbsentTsquery: values.absentTsquery !== '',
     order: values.sort ?? 'newest',
     filterNames: FILTER_NAMES.filter((name) => values[name] || values[name] === 0),
   };
