@@ -1,3 +1,4 @@
+import { acquireMultiUserLock } from '../modules/accounts/multiUserLock';
 import { lockUser } from '../modules/accounts/users';
 import { logStaffAction, type StaffContext } from '../modules/moderation/staffActions';
 import { grantPartnerFlag, withdrawPartnerFlag } from '../modules/partners/partnerFlag';
@@ -21,6 +22,7 @@ export async function setPartnerFlag(
 
   const state = isPartner ? 'a partner' : 'an ordinary business';
   return database.transaction().execute(async (transaction) => {
+    await acquireMultiUserLock(transaction);
     await lockUser(transaction, profile.userId);
     const now = clock.now();
     const applyFlag = isPartner ? grantPartnerFlag : withdrawPartnerFlag;

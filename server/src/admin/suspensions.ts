@@ -1,3 +1,4 @@
+import { acquireMultiUserLock } from '../modules/accounts/multiUserLock';
 import { logStaffAction, type StaffContext } from '../modules/moderation/staffActions';
 import { clearSuspendedAddress, liftSuspension } from '../modules/moderation/suspension';
 import { CommandError } from './commandError';
@@ -9,6 +10,7 @@ export async function liftAddressSuspension(
   email: string,
 ): Promise<string> {
   await database.transaction().execute(async (transaction) => {
+    await acquireMultiUserLock(transaction);
     const user = await transaction
       .selectFrom('users')
       .select('id')

@@ -4,9 +4,9 @@ import type { Timestamp } from '@luumo/contract/common';
 import type { Report, ReportCreate, ReportTarget } from '@luumo/contract/reports';
 
 import type { AppContext } from '../../context';
-import { acquireAdvisoryLock } from '../../database/advisoryLock';
 import type { Transaction } from '../../database/connection';
 import { AppError } from '../../errors';
+import { acquireMultiUserLock } from '../accounts/multiUserLock';
 import { lockActiveUser, lockUser } from '../accounts/users';
 import { setAttachments } from '../media/attachments';
 import { consumeRateLimit } from '../rateLimits/rateLimits';
@@ -22,21 +22,6 @@ function findReport(transaction: Transaction, id: string): Promise<Report | unde
     .select(['targetType', 'targetId', 'status'])
     .where('reports.id', '=', id)
     .executeTakeFirst();
-}
-
-/**
- * The author's lock serialises all reports and decisions on the target. Locking in id order keeps
- * two users who report each other from deadlocking.
- */
-async function lockReporterAndAuthor(
-  transaction: Transaction,
-  reporterId: string,
-  authorId: string,
-): Promise<void> {
-  for (const userId of [reporterId, authorId].sort()) {
-    if (userId === reporterId) await lockActiveUser(transaction, userId);
-    else if ((await lockUser(transaction, userId)) === 'deleted') throw new AppError('not_found');
-  }
 }
 
 async function findOrOpenCase(
@@ -66,7 +51,7 @@ export function createReport(
   { id = randomUUID(), reason, note, ...target }: ReportCreate,
 ): Promise<Report> {
   return context.database.transaction().execute(async (transaction) => {
-    await acquireAdvisoryLock(transaction, `report:${id}`);
+    await acquireMultiUserLock(transaction);
     const existing = await findReport(transaction, id);
     if (existing && existing.reporterId !== reporterId) throw new AppError('id_conflict');
     if (existing) return existing;
@@ -74,7 +59,8 @@ export function createReport(
     const author = await findTargetAuthor(transaction, reporterId, target);
     if (!author) throw new AppError('not_found');
     if (author.id === reporterId) throw new AppError('report_own_content');
-    await lockReporterAndAuthor(transaction, reporterId, author.id);
+    await lockActiveUser(transaction, reporterId);
+    if ((await lockUser(transaction, author.id)) === 'deleted') throw new AppError('not_found');
 
     const now = context.clock.now();
     const snapshot = await captureSnapshot(transaction, target.targetType, target.targetId);

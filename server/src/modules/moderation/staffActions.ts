@@ -5,10 +5,10 @@ import type { SanctionKind } from '@luumo/contract/moderation';
 import type { Insertable } from 'kysely';
 
 import type { AppContext } from '../../context';
-import { acquireAdvisoryLock } from '../../database/advisoryLock';
 import type { Transaction } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { AppError } from '../../errors';
+import { acquireMultiUserLock } from '../accounts/multiUserLock';
 import { lockUser } from '../accounts/users';
 
 /** The part of the context that the admin command also has. */
@@ -52,8 +52,8 @@ export async function runStaffAction(
 ): Promise<void> {
   if (action.moderatorId === action.affectedUserId) throw new AppError('own_case');
   await database.transaction().execute(async (transaction) => {
+    await acquireMultiUserLock(transaction);
     if (action.affectedUserId) await lockUser(transaction, action.affectedUserId);
-    await acquireAdvisoryLock(transaction, id);
     const existing = await transaction
       .selectFrom('staffActions')
       .select(['moderatorId', 'kind', 'targetId'])
