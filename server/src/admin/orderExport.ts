@@ -1,14 +1,15 @@
-import type { Writable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { writeFile } from 'node:fs/promises';
 
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../database/connection';
 import { CommandError } from './commandError';
 
-/** Calendar dates in Cameroon. Both ends are included. */
-export interface DateRange {
+export interface OrderExportOptions {
+  /** The path of a file that does not exist yet. */
+  output: string;
+  /** Calendar dates in Cameroon. Both ends are included. */
   from?: string;
   to?: string;
 }
@@ -36,9 +37,8 @@ function formatLocalTime(column: string): RawBuilder<string | null> {
 /** Writes the orders created in the range, oldest first, without names or phone numbers. */
 export async function exportOrders(
   database: Database,
-  { from, to }: DateRange,
-  output: Writable,
-): Promise<void> {
+  { output, from, to }: OrderExportOptions,
+): Promise<string> {
   if (from && to && from > to) throw new CommandError(`--from ${from} is after --to ${to}.`);
   const creationDate = sql<string>`${toLocalTime('orders.createdAt')}::date`;
   const orders = await database
@@ -49,9 +49,9 @@ export async function exportOrders(
     .where((eb) => eb.between(creationDate, from ?? '-infinity', to ?? 'infinity'))
     .orderBy('orders.createdAt')
     .execute();
-  await pipeline(
-    orders,
-    stringify({ header: true, columns: CSV_COLUMNS, escape_formulas: true }),
-    output,
-  );
+  const csv = stringify(orders, { header: true, columns: CSV_COLUMNS, escape_formulas: true });
+  await writeFile(output, csv, { flag: 'wx' }).catch((error: Error) => {
+    throw new CommandError(`Cannot create the --output file. ${error.message}`);
+  });
+  return `Orders written to ${output}: ${orders.length}.`;
 }

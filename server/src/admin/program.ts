@@ -9,7 +9,7 @@ import { createLogger } from '../logger';
 import type { StaffContext } from '../modules/moderation/staffActions';
 import { readDatabaseUrl, readSecretKey } from '../settings';
 import { setUserRole } from './moderators';
-import { exportOrders, type DateRange } from './orderExport';
+import { exportOrders, type OrderExportOptions } from './orderExport';
 import { setPartnerFlag } from './partners';
 import { liftAddressSuspension } from './suspensions';
 
@@ -26,13 +26,10 @@ const parseId = createParser(idSchema, 'a UUID');
 const parseDate = createParser(z.iso.date(), 'a date as YYYY-MM-DD');
 
 /** Connects to the database, runs `command` and prints the message that it returns. */
-async function runCommand(
-  command: (context: StaffContext) => Promise<string | void>,
-): Promise<void> {
+async function runCommand(command: (context: StaffContext) => Promise<string>): Promise<void> {
   const pool = createPool(readDatabaseUrl(), 1, createLogger('warn', process.stderr));
   try {
-    const message = await command({ database: createDatabase(pool), clock: systemClock });
-    if (message) console.log(message);
+    console.log(await command({ database: createDatabase(pool), clock: systemClock }));
   } finally {
     await pool.end();
   }
@@ -76,11 +73,12 @@ export function createProgram(): Command {
     .command('orders')
     .description('export orders')
     .command('export')
-    .description("write orders to standard output as CSV, with times in Cameroon's time zone")
+    .description("write orders to a CSV file, with times in Cameroon's time zone")
+    .requiredOption('--output <file>', 'the file to create')
     .option('--from <date>', 'the first day to include, as YYYY-MM-DD', parseDate)
     .option('--to <date>', 'the last day to include, as YYYY-MM-DD', parseDate)
-    .action((range: DateRange) =>
-      runCommand(({ database }) => exportOrders(database, range, process.stdout)),
+    .action((options: OrderExportOptions) =>
+      runCommand(({ database }) => exportOrders(database, options)),
     );
 
   return program;

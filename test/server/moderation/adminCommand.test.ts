@@ -1,8 +1,11 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
 import { parse as parseCsv } from 'csv-parse/sync';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 
 import { signInByEmail } from '../../../dev/apiClient';
 import { createAccount } from '../../support/accounts';
@@ -43,9 +46,16 @@ async function createOrder(stack: TestStack, columns) {
   return id;
 }
 
+function createOutputPath() {
+  const outputPath = join(tmpdir(), `luumo-orders-${randomUUID()}.csv`);
+  onTestFinished(() => rm(outputPath, { force: true }));
+  return outputPath;
+}
+
 async function exportDay(stack: TestStack, date: string) {
-  const { stdout } = await runAdmin(stack, `orders export --from ${date} --to ${date}`);
-  return parseCsv(stdout, { columns: true });
+  const outputPath = createOutputPath();
+  await runAdmin(stack, `orders export --from ${date} --to ${date} --output ${outputPath}`);
+  return parseCsv(await readFile(outputPath), { columns: true });
 }
 
 test('moderator grant accepts an address in any letter case, and is logged', async ({ stack }) => {
@@ -106,4 +116,12 @@ test('orders export selects and prints dates in Cameroon’s time', async ({ sta
 test('orders export escapes a value that a spreadsheet would run', async ({ stack }) => {
   await createOrder(stack, { createdAt: '2020-06-01T12:00:00Z', receiptId: '=1+1' });
   expect(await exportDay(stack, '2020-06-01')).toMatchObject([{ receipt_id: "'=1+1" }]);
+});
+
+test('orders export does not overwrite a file', async ({ stack }) => {
+  const outputPath = createOutputPath();
+  await writeFile(outputPath, 'earlier export');
+  const result = await runAdmin(stack, `orders export --output ${outputPath}`);
+  expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('already exists') });
+  expect(await readFile(outputPath, 'utf8')).toBe('earlier export');
 });
