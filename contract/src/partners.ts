@@ -69,6 +69,8 @@ export const partnerLinkSchema = z.object({
   answerDeadline: timestampSchema,
   sellerName: z.string(),
   partnerName: z.string().nullable(),
+  /** True for an accepted link whose partner is suspended. */
+  isBadgeHidden: z.boolean(),
   listing: z
     .object({
       id: z.string(),

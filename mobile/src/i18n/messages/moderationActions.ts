@@ -13,8 +13,8 @@ export const moderationActions = {
 
   action_suspend_user: { fr: 'Suspendre', en: 'Suspend user' },
   effect_suspend_user: {
-    fr: '{{name}} ne pourra plus publier ni écrire, et ses annonces et bannières ne seront plus visibles. Une annonce signalée est en plus masquée. Vous pourrez annuler depuis l’historique.',
-    en: '{{name}} will be unable to publish or send messages, and their listings and banners leave view. A reported listing is also hidden. You can undo this from History.',
+    fr: '{{name}} ne pourra plus publier ni écrire, et ses annonces, bannières et recommandations ne seront plus visibles. Une annonce signalée est en plus masquée. Vous pourrez annuler depuis l’historique.',
+    en: '{{name}} will be unable to publish or send messages, and their listings, banners and recommendations leave view. A reported listing is also hidden. You can undo this from History.',
   },
   logged_suspend_user: { fr: 'Utilisateur suspendu', en: 'User suspended' },
 

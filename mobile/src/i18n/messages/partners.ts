@@ -62,8 +62,12 @@ export const partners = {
     en: 'Answer by {{date}} at {{time}}.',
   },
   refundDeadline: {
-    fr: 'Remboursée sans réponse le {{date}} à {{time}}.',
+    fr: 'Sans réponse le {{date}} à {{time}}, vos crédits seront remboursés.',
     en: 'Refunded if not answered by {{date}} at {{time}}.',
+  },
+  badgeHidden: {
+    fr: 'Le badge est masqué tant que le partenaire est indisponible.',
+    en: 'The badge is hidden while the partner is unavailable.',
   },
   partner_declined: { fr: 'Le partenaire a refusé.', en: 'The partner declined.' },
   unanswered: { fr: 'Pas de réponse dans le délai.', en: 'No answer in time.' },

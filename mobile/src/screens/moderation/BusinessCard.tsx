@@ -30,7 +30,7 @@ export function BusinessCard({ business, onDecide }: BusinessCardProps): ReactEl
         title={name}
         detail={t('moderation.memberSince', { month: formatMonth(business.memberSince) })}
       >
-        <TargetLink type="profile" id={business.id} />
+        {!business.isSuspended && <TargetLink type="profile" id={business.id} />}
       </CardHeader>
       <Row $gap="xs" $wrap>
         {businessType && <Badge tone="neutral" label={t(`profiles.${businessType}`)} />}

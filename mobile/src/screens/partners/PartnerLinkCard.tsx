@@ -58,6 +58,11 @@ export function PartnerLinkCard({ link, isSent }: PartnerLinkCardProps): ReactEl
           {t(isSent ? 'partners.refundDeadline' : 'partners.answerDeadline', deadline)}
         </Text>
       )}
+      {link.isBadgeHidden && (
+        <Text variant="small" color="textSecondary">
+          {t('partners.badgeHidden')}
+        </Text>
+      )}
       {declineReason && (
         <Text variant="small" color="textSecondary">
           {t(`partners.${declineReason}`)} {t('partners.refunded', { credits })}

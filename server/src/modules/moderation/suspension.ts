@@ -5,6 +5,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { computeKeyedHash } from '../../keyedHash';
+import { applyUserStatusToLinks } from '../partners/partnerSuspension';
 import { addPauseLength, pauseUserListings, resumeUserListings } from './listingPauses';
 import { buildSuspensionNotice, notifyUser, SUSPENSION_LIFTED_NOTICE } from './notices';
 import { markSanctionsUndone } from './staffActions';
@@ -50,6 +51,7 @@ export async function suspendUser(
 ): Promise<void> {
   if (!(await setSuspended(transaction, userId, true))) return;
   await pauseUserListings(transaction, userId, now);
+  await applyUserStatusToLinks(transaction, userId, now);
   await notifyUser(transaction, userId, buildSuspensionNotice(reason), now);
 }
 
@@ -83,6 +85,7 @@ export async function liftSuspension(
   if (!(await setSuspended(transaction, userId, false))) return;
   await resumeUserListings(transaction, userId, now);
   await extendBanners(transaction, userId, now);
+  await applyUserStatusToLinks(transaction, userId, now);
   await markSanctionsUndone(
     transaction,
     { kind: 'suspend_user', affectedUserId: userId, targetId: userId },

@@ -143,6 +143,43 @@ export async function notifyOfRevocation(
   });
 }
 
+export async function notifyOfBadgeVisibility(
+  transaction: Transaction,
+  { partner, listing, sellerUserId }: LinkDetails,
+  now: Timestamp,
+): Promise<void> {
+  if (!partner || !listing) return;
+  const hiddenText = {
+    fr: {
+      title: 'Recommandation masquée',
+      body: `Un partenaire qui recommande «\u00a0${listing.title}\u00a0» est indisponible. Son badge ne s’affiche plus pour le moment.`,
+    },
+    en: {
+      title: 'Recommendation hidden',
+      body: `A partner that recommends “${listing.title}” is unavailable. Its badge does not show for now.`,
+    },
+  };
+  const restoredText = {
+    fr: {
+      title: 'Recommandation rétablie',
+      body: `Le badge du partenaire s’affiche de nouveau sur «\u00a0${listing.title}\u00a0».`,
+    },
+    en: {
+      title: 'Recommendation restored',
+      body: `The partner’s badge shows on “${listing.title}” again.`,
+    },
+  };
+  const isHidden = partner.status === 'suspended';
+  await createNotice(transaction, {
+    userId: sellerUserId,
+    topic: 'partners',
+    kind: isHidden ? 'partner_badge_hidden' : 'partner_badge_restored',
+    subject: { type: 'listing', id: listing.id },
+    createdAt: now,
+    text: isHidden ? hiddenText : restoredText,
+  });
+}
+
 export async function notifyPartnersOfChange(
   { database, clock }: AppContext,
   { listingId }: { listingId: string },

@@ -28,7 +28,8 @@ export function selectLinkDetails(
       jsonObjectFrom(
         eb
           .selectFrom('profiles')
-          .select(['userId', 'name', 'isPartner'])
+          .innerJoin('users', 'users.id', 'profiles.userId')
+          .select(['userId', 'name', 'isPartner', 'users.status'])
           .whereRef('profiles.id', '=', 'partnerProfileId'),
       ).as('partner'),
       jsonObjectFrom(
@@ -41,6 +42,18 @@ export function selectLinkDetails(
     ]);
 }
 
+export function selectReceivedLinks(
+  database: Database,
+  partnerUserId: string,
+): SelectQueryBuilder<Tables, 'partnerLinks', LinkDetails> {
+  const businessProfileId = database
+    .selectFrom('profiles')
+    .select('profiles.id')
+    .where('userId', '=', partnerUserId)
+    .where('kind', '=', 'business');
+  return selectLinkDetails(database).where('partnerProfileId', '=', businessProfileId);
+}
+
 export function buildPartnerLink(link: LinkDetails, now: Timestamp): PartnerLink {
   const automaticReason = getAutomaticDeclineReason(link, now);
   return {
@@ -48,6 +61,7 @@ export function buildPartnerLink(link: LinkDetails, now: Timestamp): PartnerLink
     status: automaticReason ? 'declined' : link.status,
     declineReason: automaticReason ?? link.declineReason,
     partnerName: link.partner?.name ?? null,
+    isBadgeHidden: link.status === 'accepted' && link.partner?.status === 'suspended',
     listing: link.listing && {
       ...link.listing,
       thumbnailUrl: getMediaPath(link.listing.coverKey, 'thumbnail.webp'),
@@ -82,18 +96,9 @@ export async function listPartnerLinks(
   { group, cursor }: PartnerLinksQuery,
 ): Promise<Page<PartnerLink>> {
   const now = clock.now();
-  const links = selectLinkDetails(database);
-  const receivedLinks = links
-    .where('listingId', 'is not', null)
-    .where('partnerProfileId', '=', (eb) =>
-      eb
-        .selectFrom('profiles')
-        .select('profiles.id')
-        .where('userId', '=', userId)
-        .where('kind', '=', 'business'),
-    );
+  const receivedLinks = selectReceivedLinks(database, userId).where('listingId', 'is not', null);
   const groupQueries = {
-    sent: links.where('sellerUserId', '=', userId),
+    sent: selectLinkDetails(database).where('sellerUserId', '=', userId),
     incoming: receivedLinks.where('status', '=', 'pending').where('answerDeadline', '>', now),
     recommended: receivedLinks.where('status', '=', 'accepted'),
   };

@@ -8,7 +8,8 @@ export const LIVE_LINK_STATUSES = ['pending', 'accepted'] as const;
 /** A link with its parties. `listing` and `partner` are null once their rows are deleted. */
 export interface LinkDetails extends Row<'partnerLinks'> {
   sellerName: string;
-  partner: Pick<Row<'profiles'>, 'userId' | 'name' | 'isPartner'> | null;
+  partner:
+    (Pick<Row<'profiles'>, 'userId' | 'name' | 'isPartner'> & Pick<Row<'users'>, 'status'>) | null;
   listing: Pick<
     Row<'listings'>,
     'id' | 'title' | 'priceXaf' | 'unit' | 'coverKey' | 'status' | 'ownerSuspended'

@@ -14,8 +14,8 @@ import {
   notifyOfRevocation,
   type Revoker,
 } from './linkNotices';
-import { selectLinkDetails } from './linkQueries';
-import { getAutomaticDeclineReason, type LinkDetails } from './linkState';
+import { selectLinkDetails, selectReceivedLinks } from './linkQueries';
+import { getAutomaticDeclineReason, LIVE_LINK_STATUSES, type LinkDetails } from './linkState';
 
 /** The one status from which a link may reach each status. */
 const SOURCE_STATUSES: Record<PartnerLinkUpdate['status'], PartnerLinkStatus> = {
@@ -33,6 +33,21 @@ export async function lockLink(
   return selectLinkDetails(transaction).where('id', '=', id).executeTakeFirst();
 }
 
+/** Locks a partner's pending and accepted links. The caller holds the multi-user lock. */
+export async function lockLiveLinks(
+  transaction: Transaction,
+  partnerUserId: string,
+): Promise<LinkDetails[]> {
+  const liveLinks = selectReceivedLinks(transaction, partnerUserId).where(
+    'status',
+    'in',
+    LIVE_LINK_STATUSES,
+  );
+  const sellers = await liveLinks.clearSelect().select('sellerUserId').distinct().execute();
+  for (const { sellerUserId } of sellers) await lockUser(transaction, sellerUserId);
+  return liveLinks.execute();
+}
+
 async function setLinkStatus(
   transaction: Transaction,
   link: LinkDetails,
@@ -48,15 +63,22 @@ async function setLinkStatus(
     .executeTakeFirstOrThrow(() => new AppError('partner_link_state_conflict'));
 }
 
-async function refreshRecommendedFlag(transaction: Transaction, listingId: string): Promise<void> {
-  const acceptedLinks = transaction
+/** A listing is recommended while it has an accepted link whose partner is not suspended. */
+export async function refreshRecommendedFlag(
+  transaction: Transaction,
+  listingId: string,
+): Promise<void> {
+  const visibleLinks = transaction
     .selectFrom('partnerLinks')
-    .select('id')
+    .innerJoin('profiles', 'profiles.id', 'partnerLinks.partnerProfileId')
+    .innerJoin('users', 'users.id', 'profiles.userId')
+    .select('partnerLinks.id')
     .where('listingId', '=', listingId)
-    .where('status', '=', 'accepted');
+    .where('partnerLinks.status', '=', 'accepted')
+    .where('users.status', '=', 'active');
   await transaction
     .updateTable('listings')
-    .set((eb) => ({ isRecommended: eb.exists(acceptedLinks).$castTo<boolean>() }))
+    .set((eb) => ({ isRecommended: eb.exists(visibleLinks).$castTo<boolean>() }))
     .where('id', '=', listingId)
     .execute();
 }

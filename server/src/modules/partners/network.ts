@@ -26,8 +26,11 @@ export async function listNetworkListings(
   const memberLinks = sql`
     SELECT latest_links.seller_profile_id
     FROM (
-      SELECT DISTINCT partner_profile_id FROM partner_links
-      WHERE seller_profile_id = origin.profile_id AND status = 'accepted'
+      SELECT DISTINCT partner_profile_id
+      FROM partner_links
+      JOIN profiles ON profiles.id = partner_profile_id
+      JOIN users ON users.id = profiles.user_id AND users.status = 'active'
+      WHERE seller_profile_id = origin.profile_id AND partner_links.status = 'accepted'
     ) AS partners
     CROSS JOIN LATERAL (
       SELECT links.seller_profile_id

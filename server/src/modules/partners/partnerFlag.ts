@@ -6,8 +6,7 @@ import type { NoticeText } from '../../database/tables/notices';
 import { AppError } from '../../errors';
 import { createNotice } from '../notices/createNotice';
 import { saveDirectoryEntry } from './directory';
-import { LIVE_LINK_STATUSES } from './linkState';
-import { declineLink, lockLink, revokeLink } from './linkTransitions';
+import { declineLink, lockLiveLinks, revokeLink } from './linkTransitions';
 
 type Decision = Exclude<PartnerApplication['status'], 'pending'>;
 
@@ -118,18 +117,9 @@ export async function withdrawPartnerFlag(
   await transaction.deleteFrom('partnerDirectory').where('profileId', '=', profileId).execute();
   await recordDecision(transaction, profile, 'withdrawn', now);
 
-  // The fixed order keeps two withdrawals from deadlocking on their sellers.
-  const candidates = await transaction
-    .selectFrom('partnerLinks')
-    .select(['id', 'sellerUserId'])
-    .where('partnerProfileId', '=', profileId)
-    .where('status', 'in', LIVE_LINK_STATUSES)
-    .orderBy('sellerUserId')
-    .execute();
-  for (const candidate of candidates) {
-    const link = await lockLink(transaction, candidate);
-    if (link?.status === 'pending') await declineLink(transaction, link, 'partner_withdrawn', now);
-    if (link?.status === 'accepted') await revokeLink(transaction, link, 'system', now);
+  for (const link of await lockLiveLinks(transaction, profile.userId)) {
+    if (link.status === 'pending') await declineLink(transaction, link, 'partner_withdrawn', now);
+    else await revokeLink(transaction, link, 'system', now);
   }
   return true;
 }
