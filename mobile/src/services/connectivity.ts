@@ -3,47 +3,74 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { isAxiosError, isCancel } from 'axios';
 import { AppState } from 'react-native';
 
-import { httpClient, resolveApiUrl } from './httpClient';
+import { httpClient } from './httpClient';
 
-const STALL_TIMEOUT_MS = 2000;
-const HEALTH_TIMEOUT_MS = 5000;
+const HEALTH_CHECK_DELAY_MS = 2000;
+const OFFLINE_TIMEOUT_MS = 8000;
 
-let stallTimer: ReturnType<typeof setTimeout> | undefined;
+// Both timers stay set from the first unanswered request until the server responds again.
+let healthCheckTimer: ReturnType<typeof setTimeout> | undefined;
+let offlineTimer: ReturnType<typeof setTimeout> | undefined;
+let healthCheckController: AbortController | undefined;
 
-/**
- * With a used-up data bundle the radio stays connected and requests hang, so a request without a
- * response triggers one health check. The timer stays set until the server responds again.
- */
-function scheduleHealthCheck(): void {
-  stallTimer ??= setTimeout(() => void NetInfo.refresh(), STALL_TIMEOUT_MS);
+/** The request outlives `OFFLINE_TIMEOUT_MS`, so that a late response on slow 2G still counts. */
+function checkHealth(): void {
+  healthCheckController = new AbortController();
+  httpClient
+    .head('/health', { signal: healthCheckController.signal, validateStatus: null })
+    .catch((error: unknown) => {
+      if (!isCancel(error)) markServerUnreachable();
+    });
+}
+
+function cancelHealthCheck(): void {
+  clearTimeout(healthCheckTimer);
+  healthCheckTimer = undefined;
+  healthCheckController?.abort();
+}
+
+function scheduleHealthCheck(delayMs: number): void {
+  cancelHealthCheck();
+  healthCheckTimer = setTimeout(checkHealth, delayMs);
+}
+
+/** With a used-up data bundle the radio stays connected and every request hangs. */
+function startResponseTimers(): void {
+  offlineTimer ??= setTimeout(() => onlineManager.setOnline(false), OFFLINE_TIMEOUT_MS);
+  if (healthCheckTimer === undefined) scheduleHealthCheck(HEALTH_CHECK_DELAY_MS);
 }
 
 function markServerReachable(): void {
-  clearTimeout(stallTimer);
-  stallTimer = undefined;
+  cancelHealthCheck();
+  clearTimeout(offlineTimer);
+  offlineTimer = undefined;
   onlineManager.setOnline(true);
+}
+
+function markServerUnreachable(): void {
+  onlineManager.setOnline(false);
+  scheduleHealthCheck(HEALTH_CHECK_DELAY_MS);
 }
 
 /** Feeds react-query's `onlineManager`, which is the app's one record of connectivity. */
 export function startConnectivityMonitor(): void {
-  NetInfo.configure({
-    useNativeReachability: false,
-    reachabilityUrl: resolveApiUrl('/health'),
-    reachabilityTest: (response) => Promise.resolve(response.ok),
-    reachabilityRequestTimeout: HEALTH_TIMEOUT_MS,
-    reachabilityShortTimeout: 3000,
-    reachabilityLongTimeout: 120_000,
-  });
-  onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isInternetReachable }) => {
-      if (isInternetReachable) markServerReachable();
-      else if (isInternetReachable === false) setOnline(false);
+  // Only `isConnected` is used. On Android, `isInternetReachable` reports the system's test of a
+  // Google address even with `useNativeReachability` off, and that test fails on a weak signal.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener(() =>
+    NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected === false) markServerUnreachable();
+      else scheduleHealthCheck(0);
     }),
   );
-  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // The user may be back from buying a data bundle.
+    if (state === 'active' && !onlineManager.isOnline()) scheduleHealthCheck(0);
+  });
 
   httpClient.interceptors.request.use((config) => {
-    scheduleHealthCheck();
+    startResponseTimers();
     return config;
   });
   httpClient.interceptors.response.use(
@@ -52,7 +79,7 @@ export function startConnectivityMonitor(): void {
       return response;
     },
     (error: unknown) => {
-      if (!isCancel(error) && isAxiosError(error) && error.response) markServerReachable();
+      if (isAxiosError(error) && error.response) markServerReachable();
       throw error;
     },
   );
