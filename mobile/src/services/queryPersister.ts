@@ -8,8 +8,14 @@ import type {
 import Constants from 'expo-constants';
 
 import { queryClient } from './queryClient';
+import { sessionStore } from './sessionStore';
 
 type StoredQuery = DehydratedState['queries'][number];
+
+interface StoredCache extends PersistedClient {
+  /** Undefined for a visitor's cache. */
+  userId: string | undefined;
+}
 
 // Android cannot read a value over about 2 MB, and a character takes up to three bytes.
 const MAX_CACHE_LENGTH = 600_000;
@@ -45,7 +51,11 @@ function getRetentionRank({ meta, state }: StoredQuery): number {
   return meta?.isPinned ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
 }
 
-export function serializeCache(client: PersistedClient): string {
+function getSessionUserId(): string | undefined {
+  return sessionStore.getState().session?.user.id;
+}
+
+function serializeCache(client: PersistedClient): string {
   let totalLength = 0;
   const queries = client.clientState.queries
     .map(trimQuery)
@@ -54,7 +64,19 @@ export function serializeCache(client: PersistedClient): string {
       totalLength += JSON.stringify(query).length;
       return totalLength <= MAX_CACHE_LENGTH;
     });
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  const clientState = { mutations: [], queries };
+  return JSON.stringify({
+    ...client,
+    clientState,
+    userId: getSessionUserId(),
+  } satisfies StoredCache);
+}
+
+/** The cache can outlive its session, as when a reinstall restores it without the token. */
+function deserializeCache(json: string): PersistedClient {
+  const { userId, ...client } = JSON.parse(json) as StoredCache;
+  const isReadable = userId === undefined || userId === getSessionUserId();
+  return isReadable ? client : { ...client, clientState: { mutations: [], queries: [] } };
 }
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
@@ -62,6 +84,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     storage: AsyncStorage,
     key: 'luumo.cache',
     serialize: serializeCache,
+    deserialize: deserializeCache,
   }),
   maxAge: 30 * 24 * 60 * 60 * 1000,
   buster: Constants.expoConfig?.version,
