@@ -21,6 +21,26 @@ test('the gallery opens full screen at the visible photo', async ({ stack, openA
   await checkScreen(page, 'listing-viewer');
 });
 
+test('a pinch enlarges the full-screen photo', async ({ stack, openApp }) => {
+  const { id } = await publishListing(await createAccount(stack));
+  const page = await openApp(`/ad/${id}`);
+  await pressButton(page, 'Photo 1 of 1');
+  const photo = page.getByRole('dialog').getByRole('img', { name: 'Photo 1 of 1' }).last();
+  const getPhotoWidth = async () => (await photo.boundingBox()).width;
+  const initialWidth = await getPhotoWidth();
+
+  const devTools = await page.context().newCDPSession(page);
+  for (let offset = 20; offset <= 120; offset += 10) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: offset === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [180 - offset, 180 + offset].map((x, id) => ({ id, x, y: 400 })),
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect.poll(getPhotoWidth).toBeGreaterThan(initialWidth * 1.5);
+});
+
 test('without a map, a listing with a point links to the map app', async ({ stack, openApp }) => {
   const { id } = await publishListing(await createAccount(stack), { lat: 4.05, lng: 9.7 });
   const page = await openApp(`/ad/${id}`);
