@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect } from '@playwright/test';
 
 import { createAccount, generateEmail } from '../support/accounts';
@@ -9,6 +11,7 @@ import {
   getTextField,
   waitForPublication,
 } from '../support/listingForm';
+import { publishListing } from '../support/listings';
 import { checkScreen, getVisibleText, pressButton } from '../support/screens';
 import { signUpThroughScreens, submitSignInCode } from '../support/signInScreen';
 
@@ -105,6 +108,33 @@ test('changes made after a lost response reach the one listing', async ({ stack,
   await waitForPublication(page);
 
   expect((await account.api.get('/me/listings')).data.items).toMatchObject([{ priceXaf: 14000 }]);
+});
+
+test('a retry leaves intact the listing that another form published', async ({
+  stack,
+  openApp,
+}) => {
+  const account = await createAccount(stack);
+  const { data: draft } = await account.api.put('/me/listing-draft', { id: randomUUID() });
+  const page = await openApp('/publish', { account });
+  await fillListingForm(page);
+  await page.route(
+    '**/listings',
+    async (route) => {
+      await publishListing(account, { id: draft.id, title: 'Haricots rouges' });
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  await pressButton(page, 'Submit');
+  await waitForPublication(page);
+
+  const { data } = await account.api.get('/me/listings');
+  expect(data.items.map(({ title }) => title).sort()).toEqual([
+    'Dry yellow maize',
+    'Haricots rouges',
+  ]);
 });
 
 test('a visitor’s 4th photo leads through sign-in to Extra images', async ({ stack, openApp }) => {

@@ -93,7 +93,8 @@ export function useReserveServerDraft(
   formId: string,
 ): UseMutationResult<ListingDraft, Error, void> {
   return useMutation({
-    mutationFn: () => reserveListingDraft(getFormDraft(formId)?.submittedListingId ?? formId),
+    mutationFn: () =>
+      reserveListingDraft(getFormDraft(formId)?.publishAttempt?.listingId ?? generateId()),
     onSuccess: (draft) => queryClient.setQueryData(SERVER_DRAFT_KEY, draft),
   });
 }

@@ -11,8 +11,8 @@ interface FormDraft {
   authorId: string | null;
   /** Null for a new listing. */
   editedListingId: string | null;
-  /** The id of the first publish request, which every later attempt repeats. */
-  submittedListingId?: string;
+  /** The id that every publish request of this form repeats, and all the photos they sent. */
+  publishAttempt?: { listingId: string; storageKeys: string[] };
   values: ListingFormValues;
 }
 

@@ -2,6 +2,7 @@ import { listingFieldsSchema, type Listing, type ListingFields } from '@luumo/co
 import isEqual from 'fast-deep-equal';
 
 import { getFailureCode } from '../apiErrors';
+import { generateId } from '../ids';
 import { createListing, fetchListingDraft, updateListing } from '../listings';
 import { getFormDraft, updateFormDraft } from './formDrafts';
 import type { ValidListingForm } from './formValues';
@@ -21,10 +22,18 @@ function getListingFields(listing: Listing): ListingFields {
 }
 
 async function publishListing(formId: string, fields: ListingFields): Promise<Listing> {
+  const attempt = getFormDraft(formId)?.publishAttempt;
   // The server's draft holds the options that were bought before publishing.
-  const id = getFormDraft(formId)?.submittedListingId ?? (await fetchListingDraft())?.id ?? formId;
-  updateFormDraft(formId, { submittedListingId: id });
+  const id = attempt?.listingId ?? (await fetchListingDraft())?.id ?? generateId();
+  const storageKeys = [...new Set([...(attempt?.storageKeys ?? []), ...fields.photos])];
+  updateFormDraft(formId, { publishAttempt: { listingId: id, storageKeys } });
   const listing = await createListing({ ...fields, id });
+
+  // A user's forms share the server's draft, so another one may have published under its id.
+  if (!listing.photos.some(({ storageKey }) => storageKeys.includes(storageKey))) {
+    updateFormDraft(formId, { publishAttempt: undefined });
+    return publishListing(formId, fields);
+  }
   // After a lost response the server returns the first attempt, without the later changes.
   return isEqual(getListingFields(listing), fields) ? listing : updateListing(id, fields);
 }
