@@ -2,14 +2,17 @@ import { z } from 'zod';
 
 import type { Language } from './common';
 import type { ErrorCode } from './errors';
+import { cleanSingleLineText } from './text';
 
 const MAX_PRICE_XAF = 100_000_000;
 const MAX_QUANTITY = 1_000_000;
 const MAX_UNIT_WEIGHT_KG = 100_000;
 
-const CURRENCY_PATTERN = /^(?:f ?cfa|cfa|xaf)|(?:(?:francs?|frs?|f)\.?\s*(?:cfa)?|cfa|xaf)\.?$/gi;
+const CURRENCY = /(?:(?:francs?|frs?|f)\.? ?(?:c\.?f\.?a)?|cfa|xaf)\.?/.source;
+const CURRENCY_PATTERN = new RegExp(`^${CURRENCY}|${CURRENCY}$`, 'gi');
 const INTEGER_PATTERN = /^(?:\d+|[1-9]\d{0,2}([ .,'’])\d{3}(?:\1\d{3})*)$/;
 const DECIMAL_PATTERN = /^[\d .,]*[.,]\d+$/;
+const WEIGHT_PATTERN = /^(?:\d+|[1-9]\d{0,2}(?: \d{3})+)(?:[.,]\d{1,2})?$/;
 
 function rejectInput(context: z.RefinementCtx, code: ErrorCode): never {
   context.addIssue(code);
@@ -19,22 +22,25 @@ function rejectInput(context: z.RefinementCtx, code: ErrorCode): never {
 /** Parses a whole number with optional thousands separators: `15000`, `15 000`, `15.000`. */
 function parseInteger(input: string | number, context: z.RefinementCtx): number {
   if (typeof input === 'number') return input;
-  const text = input.replace(/\s+/g, ' ').trim();
+  const text = cleanSingleLineText(input);
   if (text === '') return rejectInput(context, 'required');
   if (INTEGER_PATTERN.test(text)) return Number(text.replace(/\D/g, ''));
   return rejectInput(context, DECIMAL_PATTERN.test(text) ? 'number_not_whole' : 'number_invalid');
 }
 
 function parsePrice(input: string | number, context: z.RefinementCtx): number {
-  const amount = typeof input === 'string' ? input.trim().replace(CURRENCY_PATTERN, '') : input;
+  const amount =
+    typeof input === 'string' ? cleanSingleLineText(input).replace(CURRENCY_PATTERN, '') : input;
   return parseInteger(amount, context);
 }
 
 /** Parses kilograms with up to two decimals. `1,500` could be 1.5 or 1500, so it is rejected. */
 function parseWeight(input: string | number, context: z.RefinementCtx): number {
   if (typeof input === 'number') return input;
-  const text = input.replace(/\s/g, '').replace(/(?:kgs?|kilos?)$/i, '');
-  if (/^\d+(?:[.,]\d{1,2})?$/.test(text)) return Number(text.replace(',', '.'));
+  const text = cleanSingleLineText(input)
+    .replace(/ ?(?:kgs?|kilos?)\.?$/i, '')
+    .replace(/^[.,]/, '0.');
+  if (WEIGHT_PATTERN.test(text)) return Number(text.replace(/ /g, '').replace(',', '.'));
   return rejectInput(context, /^\d+[.,]\d{3}$/.test(text) ? 'weight_ambiguous' : 'number_invalid');
 }
 

@@ -1,10 +1,16 @@
 import { z } from 'zod';
 
-// Control characters, unpaired surrogates, zero-width spaces and bidirectional overrides.
-const UNPRINTABLE_PATTERN = /(?![\n\t])[\p{Cc}\p{Cs}\u200b\u202a-\u202e\u2066-\u2069\ufeff]/gu;
+const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+// Control characters, unpaired surrogates, soft hyphens, zero-width spaces and bidirectional marks.
+const UNPRINTABLE_PATTERN =
+  /(?![\n\t])[\p{Cc}\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/gu;
 
 export function cleanMultilineText(text: string): string {
-  return text.replace(UNPRINTABLE_PATTERN, '').normalize('NFC').trim();
+  return text
+    .replace(LINE_BREAK_PATTERN, '\n')
+    .replace(UNPRINTABLE_PATTERN, '')
+    .normalize('NFC')
+    .trim();
 }
 
 export function cleanSingleLineText(text: string): string {

@@ -8,11 +8,14 @@ test.each([
   '15\u00a0000',
   '15\u202f000',
   '15.000',
+  '\u200e15 000 FCFA\u200e',
   '15,000',
   ' 15 000 FCFA ',
   '15000f',
   '15 000 F CFA',
   '15000 frs',
+  'Frs 15000',
+  '15.000 F.C.F.A.',
   'XAF 15,000',
   15000,
 ])('parses the price %j as 15000', (input) => {
@@ -46,8 +49,19 @@ test('parses every formatted price back to its value', () => {
   );
 });
 
-test.each(['2,5', '2.5', '2,5 kg'])('parses the weight %j as 2.5', (input) => {
-  expect(unitWeightSchema.parse(input)).toBe(2.5);
+test.each([
+  ['2,5', 2.5],
+  ['2.5', 2.5],
+  ['2,5 kg', 2.5],
+  [',5', 0.5],
+  ['50Kg.', 50],
+  ['1 500', 1500],
+])('parses the weight %j as %d', (input, expected) => {
+  expect(unitWeightSchema.parse(input)).toBe(expected);
+});
+
+test('rejects a weight whose space does not separate thousands', () => {
+  expect(unitWeightSchema.safeParse('2 5').error?.issues[0]?.message).toBe('number_invalid');
 });
 
 test('rejects a weight whose separator is ambiguous', () => {
