@@ -3,7 +3,7 @@ import { expect, type Page, type Route } from '@playwright/test';
 import { createAccount } from '../support/accounts';
 import { test } from '../support/browserTest';
 import { publishListing } from '../support/listings';
-import { getVisibleText } from '../support/screens';
+import { checkScreen, getVisibleText } from '../support/screens';
 
 const NETWORK_FAULTS = {
   fail: (route: Route) => route.abort(),
@@ -37,3 +37,18 @@ for (const [faultName, handleRequest] of Object.entries(NETWORK_FAULTS)) {
     await expect(page.getByRole('link', { name: title })).toBeVisible();
   });
 }
+
+test('after a first launch offline, the form gets its categories on reconnection', async ({
+  openApp,
+}) => {
+  const page = await openApp('/health');
+  await interceptApiRequests(page, NETWORK_FAULTS.fail);
+  await page.goto('/publish');
+  await expect(getVisibleText(page, 'choose the category when the network is back')).toBeVisible();
+  await checkScreen(page, 'publish-first-launch-offline');
+
+  await page.unrouteAll();
+
+  await expect(page.getByRole('button', { name: 'Category, ' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Submit' })).toBeEnabled();
+});

@@ -3,6 +3,7 @@ import { getPricePerKg } from '@luumo/contract/listings';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 
 import { FormTextField } from '../../components/form/FormTextField';
 import { Card } from '../../components/kit/Card';
@@ -10,6 +11,11 @@ import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
 import { useFormat } from '../../hooks/format';
 import type { DraftForm } from './useDraftForm';
+
+// A typed unit can be long enough to leave the input no width.
+const UnitSuffix = styled.View`
+  max-width: 50%;
+`;
 
 export function DetailsSection({ form: { control } }: { form: DraftForm }): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +33,13 @@ export function DetailsSection({ form: { control } }: { form: DraftForm }): Reac
           name="quantity"
           label={t('publish.quantity')}
           inputMode="numeric"
-          suffix={<Text color="textSecondary">{formatUnit(unit, 2)}</Text>}
+          suffix={
+            <UnitSuffix>
+              <Text color="textSecondary" numberOfLines={1}>
+                {formatUnit(unit, 2)}
+              </Text>
+            </UnitSuffix>
+          }
         />
         {(unit !== 'kg' || weight !== '') && (
           <FormTextField

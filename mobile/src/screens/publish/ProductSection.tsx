@@ -7,10 +7,8 @@ import { useDebounce } from 'use-debounce';
 import { FormTextField } from '../../components/form/FormTextField';
 import { Card } from '../../components/kit/Card';
 import { Section } from '../../components/kit/Section';
-import { useFormat } from '../../hooks/format';
 import { useTitleMatch } from '../../hooks/listingForm';
-import { useCategories } from '../../hooks/referenceData';
-import { SuggestedSelectField } from './SuggestedSelectField';
+import { CategoryField } from './CategoryField';
 import type { DraftForm } from './useDraftForm';
 
 const SUGGESTION_DELAY_MS = 400;
@@ -29,8 +27,6 @@ function useTitleSuggestions({ control, getValues, setValue }: DraftForm): void 
 
 export function ProductSection({ form }: { form: DraftForm }): ReactElement {
   const { t } = useTranslation();
-  const { formatCategory } = useFormat();
-  const categories = useCategories().data ?? [];
   useTitleSuggestions(form);
 
   return (
@@ -43,15 +39,7 @@ export function ProductSection({ form }: { form: DraftForm }): ReactElement {
           placeholder={t('publish.titlePlaceholder')}
           maxLength={MAX_TITLE_LENGTH}
         />
-        <SuggestedSelectField
-          form={form}
-          name="categoryId"
-          label={t('publish.category')}
-          options={categories.map((category) => ({
-            value: category.id,
-            label: formatCategory(category),
-          }))}
-        />
+        <CategoryField form={form} />
       </Card>
     </Section>
   );
