@@ -104,8 +104,7 @@ function parseEnvironment<Settings>(
   );
   if (result.success) return result.data;
   const problems = result.error.issues.map(
-    ({ path, message }) =>
-      `${String(path.findLast((key) => typeof key === 'string'))}: ${message}`,
+    ({ path, message }) => `${String(path.findLast((key) => typeof key === 'string'))}: ${message}`,
   );
   throw new SettingsError(problems);
 }

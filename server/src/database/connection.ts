@@ -20,10 +20,17 @@ const KEEP_ALIVE_DELAY_MS = 10_000;
 // PostgreSQL then releases the locks of an instance whose machine failed inside a transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
+/** Rewrites `2027-01-08 09:30:00.5+00` as text, which is several times faster than a Date. */
+function parseTimestamp(text: string): string {
+  if (!text.endsWith('+00')) return new Date(text).toISOString();
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 // Rows arrive in the contract's types: counts and sums as numbers, instants as ISO strings.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
 
 export function createPool(
   databaseUrl: string,
@@ -37,6 +44,7 @@ export function createPool(
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    options: '-c TimeZone=UTC',
     types,
   });
   // Without both listeners, a dropped connection is an unhandled error that ends the process.

@@ -1,8 +1,7 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
 import compress from '@fastify/compress';
-import multipart from '@fastify/multipart';
-import { MAX_JSON_BYTES, MAX_UPLOAD_BYTES } from '@luumo/contract/limits';
+import { MAX_JSON_BYTES } from '@luumo/contract/limits';
 import createSerializer, { type Schema } from 'fast-json-stringify';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -63,9 +62,6 @@ export async function createHttpServer(
 
   await registerResponseHeaders(server, settings);
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await server.register(multipart, {
-    limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 4, fieldSize: 100 },
-  });
 
   server.decorateRequest('viewer', null);
   server.addHook('onRequest', (request) => authorizeRequest(request, findViewer));

@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 import type { AppSettings } from '../settings';
 
@@ -9,7 +9,7 @@ export async function registerResponseHeaders(
   { SENTRY_DSN }: AppSettings,
 ): Promise<void> {
   const crashReportOrigins = SENTRY_DSN ? [new URL(SENTRY_DSN).origin] : [];
-  await server.register(helmet, {
+  const setSecurityHeaders = helmet({
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     contentSecurityPolicy: {
       // The web app reads picked photos through data: and blob: URLs.
@@ -22,6 +22,10 @@ export async function registerResponseHeaders(
       },
     },
   });
+  server.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
+
   // Sessions are bearer tokens and never cookies, so any origin may call the API.
   await server.register(cors, {
     origin: '*',

@@ -45,12 +45,12 @@ export async function storeUpload(
   context: AppContext,
   userId: string,
   id: string,
-  content: Buffer,
+  filePath: string,
 ): Promise<Upload> {
   const { storageKey, isStored } = await reserveUpload(context, userId, id);
   if (isStored) return { storageKey };
 
-  await writeImageFiles(context, storageKey, await createImageVariants(content));
+  await writeImageFiles(context, storageKey, await createImageVariants(filePath));
   const upload = await context.database
     .updateTable('uploads')
     .set({ isStored: true })
