@@ -38,14 +38,12 @@ export async function buildApp(
   const io = createSocketServer(createAdapterPool(pool, closeTransports), logger);
   const context: AppContext = { ...adapters, settings, logger, pool, database, io };
   const server = await createHttpServer(context, (token) => findViewer(context, token));
-  for (const serverModule of MODULES) serverModule.registerRoutes?.(server, context);
-  io.attach(server.server);
-  const worker = await startWorker(context, MODULES);
 
   server.addHook('preClose', (done) => {
     io.engine.close();
     done();
   });
+  // onClose hooks run in reverse order, so those of the modules can still use the pool.
   server.addHook('onClose', async () => {
     await worker.stop();
     await io.of('/').adapter.close();
@@ -53,6 +51,10 @@ export async function buildApp(
     await setImmediate();
     await pool.end();
   });
+
+  for (const serverModule of MODULES) serverModule.registerRoutes?.(server, context);
+  io.attach(server.server);
+  const worker = await startWorker(context, MODULES);
 
   return { server, context, runSweeps: () => runSweeps(context, MODULES) };
 }

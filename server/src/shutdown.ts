@@ -3,8 +3,8 @@ import type { Logger } from 'pino';
 
 import { isDatabaseOutage } from './database/outages';
 
-// Longer than the 30 seconds for which a WebSocket waits for the close frame of a lost client.
-const SHUTDOWN_TIMEOUT_MS = 40_000;
+// Requests get up to 30 seconds, and running jobs and operator calls get the rest.
+const SHUTDOWN_TIMEOUT_MS = 60_000;
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 
 /** Runs `close` and ends the process on a signal or an uncaught error. */

@@ -10,6 +10,7 @@ import { z } from 'zod';
 import type { AppContext } from '../context';
 import { AppError, createValidationError } from '../errors';
 import { authorizeRequest, type ViewerLookup } from './access';
+import { registerConnectionDraining } from './connectionDraining';
 import { handleError } from './errorHandler';
 import { registerOpenApi } from './openApi';
 import { registerResponseHeaders } from './responseHeaders';
@@ -60,6 +61,7 @@ export async function createHttpServer(
     throw new AppError('not_found');
   });
 
+  registerConnectionDraining(server);
   await registerResponseHeaders(server, settings);
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
 

@@ -34,15 +34,10 @@ export async function registerResponseHeaders(
     maxAge: 7200,
   });
 
-  let isClosing = false;
-  server.addHook('preClose', (done) => {
-    isClosing = true;
-    done();
-  });
   server.addHook('onSend', (_request, reply, payload, done) => {
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     // A connection that stayed open after its last response would delay the shutdown.
-    if (isClosing) reply.header('connection', 'close');
+    if (!server.server.listening) reply.header('connection', 'close');
     done(null, payload);
   });
 }

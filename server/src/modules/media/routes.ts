@@ -7,7 +7,7 @@ import { getViewer } from '../../http/access';
 import type { HttpServer } from '../../http/httpServer';
 import { isUploadPublic } from './attachments';
 import { readImageFile } from './imageFiles';
-import { readUploadForm, registerUploadParser } from './uploadForm';
+import { registerUploadParser, withUploadedFile } from './uploadForm';
 import { storeUpload } from './uploads';
 
 export function registerMediaRoutes(server: HttpServer, context: AppContext): void {
@@ -21,10 +21,10 @@ export function registerMediaRoutes(server: HttpServer, context: AppContext): vo
         response: { 201: uploadSchema },
       },
       handler: async (request, reply) => {
-        const { id, filePath } = await readUploadForm(request);
-        return reply
-          .status(201)
-          .send(await storeUpload(context, getViewer(request).userId, id, filePath));
+        const upload = await withUploadedFile(request, (id, filePath) =>
+          storeUpload(context, getViewer(request).userId, id, filePath),
+        );
+        return reply.status(201).send(upload);
       },
     });
   });

@@ -6,7 +6,12 @@ import type { AppContext } from '../../context';
 import type { Transaction } from '../../database/connection';
 import { AppError } from '../../errors';
 import { computeKeyedHash } from '../../keyedHash';
+import type { AppSettings } from '../../settings';
 import { addDuration } from '../../time';
+
+function hashWindowKey(settings: AppSettings, name: RateLimitName, subject: string): string {
+  return computeKeyedHash(settings.SECRET_KEY, `${name}:${subject}`);
+}
 
 /**
  * Counts one action by `subject` (a user id, address or number) and throws a 429 past the limit.
@@ -24,7 +29,7 @@ export async function consumeRateLimit(
   const { hitCount, expiresAt } = await transaction
     .insertInto('rateLimitWindows')
     .values({
-      keyHash: computeKeyedHash(settings.SECRET_KEY, `${name}:${subject}`),
+      keyHash: hashWindowKey(settings, name, subject),
       hitCount: 1,
       expiresAt: addDuration(now, { seconds: RATE_LIMITS[name].windowSeconds }),
     })
@@ -41,6 +46,21 @@ export async function consumeRateLimit(
     const retryAfterSeconds = differenceInSeconds(expiresAt, now, { roundingMethod: 'ceil' });
     throw new AppError(name, { retryAfterSeconds });
   }
+}
+
+/** Gives back one committed count, for an action that then failed through no fault of `subject`. */
+export async function refundRateLimit(
+  { settings }: AppContext,
+  transaction: Transaction,
+  name: RateLimitName,
+  subject: string,
+): Promise<void> {
+  await transaction
+    .updateTable('rateLimitWindows')
+    .set((eb) => ({ hitCount: eb('hitCount', '-', 1) }))
+    .where('keyHash', '=', hashWindowKey(settings, name, subject))
+    .where('hitCount', '>', 0)
+    .execute();
 }
 
 export async function deleteExpiredWindows({ database, clock }: AppContext): Promise<void> {
