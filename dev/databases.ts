@@ -28,12 +28,20 @@ async function runServerQuery(text: string, values?: string[]): Promise<pg.Query
 }
 
 /** Creates the database unless it exists, and returns its URL. */
-export async function ensureDatabase(name: string): Promise<string> {
+export async function ensureDatabase(name: string, templateName?: string): Promise<string> {
   const { rowCount } = await runServerQuery('SELECT FROM pg_database WHERE datname = $1', [name]);
-  if (rowCount === 0) await runServerQuery(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+  const options = templateName
+    ? `TEMPLATE ${pg.escapeIdentifier(templateName)} STRATEGY FILE_COPY`
+    : '';
+  if (rowCount === 0)
+    await runServerQuery(`CREATE DATABASE ${pg.escapeIdentifier(name)} ${options}`);
   const url = new URL(SERVER_URL);
   url.pathname = name;
   return url.href;
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await runServerQuery(`DROP DATABASE ${pg.escapeIdentifier(name)}`);
 }
 
 export interface TemporaryDatabase {
@@ -44,10 +52,10 @@ export interface TemporaryDatabase {
   drop(): Promise<void>;
 }
 
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
   const name = `luumo_temporary_${randomBytes(6).toString('hex')}`;
   return {
-    url: await ensureDatabase(name),
+    url: await ensureDatabase(name, templateName),
     async cutConnections() {
       await runServerQuery(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
       await runServerQuery(
@@ -59,8 +67,6 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
     async allowConnections() {
       await runServerQuery(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
     },
-    async drop() {
-      await runServerQuery(`DROP DATABASE ${name}`);
-    },
+    drop: () => dropDatabase(name),
   };
 }

@@ -27,8 +27,9 @@ const LOG_TAIL_LENGTH = 3000;
 export async function withDeployment(
   standIns: StandIns,
   runDrill: (deployment: Deployment) => Promise<void>,
+  templateName?: string,
 ): Promise<void> {
-  const temporaryDatabase = await createTemporaryDatabase();
+  const temporaryDatabase = await createTemporaryDatabase(templateName);
   const directory = await mkdtemp(path.join(tmpdir(), 'luumo-drill-'));
   const mediaDirectory = path.join(directory, 'media');
   const mediaLink = path.join(directory, 'media-link');
