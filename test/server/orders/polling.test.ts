@@ -42,6 +42,17 @@ test('the sweep alone credits a payment made after 23 hours', async ({ stack }) 
   await expect.poll(() => getBalance(account)).toBe(50);
 });
 
+test('a failed order that is paid with no callback is credited', async ({ stack }) => {
+  const { account, order } = await createPendingOrder(stack);
+  await answerOrder(stack, order, 'failed');
+  await waitForOrderStatus(account, order.id, 'failed');
+  await waitForChecks(stack);
+
+  await answerOrder(stack, order, 'succeeded', 0);
+  await stack.advanceTime({ minutes: 10 });
+  await expect.poll(() => getBalance(account)).toBe(50);
+});
+
 test('a payer who was charged late is told', async ({ stack }) => {
   const { account, order } = await createExpiredOrder(stack);
   await answerOrder(stack, order, 'succeeded', 3);

@@ -58,12 +58,12 @@ async function settleOrder(
 
 async function failOrder(
   { database, logger }: AppContext,
-  { id: orderId, operator }: Row<'orders'>,
+  { id: orderId, operator, failureReason }: Row<'orders'>,
   { reason, code }: Omit<Extract<PaymentResult, { status: 'failed' }>, 'status'>,
 ): Promise<void> {
-  await transitionOrder(database, orderId, 'failed', { failureReason: reason, nextCheckAt: null });
-  // The payer cannot resolve these two.
-  if (reason === 'operator_error' || reason === 'amount_mismatch') {
+  await transitionOrder(database, orderId, 'failed', { failureReason: reason });
+  // The payer cannot resolve these two. Later checks that find the same reason do not log it again.
+  if (reason !== failureReason && (reason === 'operator_error' || reason === 'amount_mismatch')) {
     logger.error({ orderId, operator, reason, code }, 'Payment failed');
   }
 }

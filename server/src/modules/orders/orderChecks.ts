@@ -34,7 +34,7 @@ async function checkOrder(
     return undefined;
   });
   if (result) await applyPaymentResult(context, order, result);
-  await rescheduleCheck(database, order, result !== undefined, startedAt);
+  await rescheduleCheck(database, orderId, result !== undefined, startedAt);
   return result !== undefined;
 }
 
