@@ -95,7 +95,7 @@ test.for([
   [{ amount: 5000 }, { status: 'succeeded', amountXaf: 5000 }],
   [{ amount: null }, { status: 'pending' }],
   [{ currency: 'EUR' }, { reason: 'amount_mismatch' }],
-  [{ status: 'CANCELLED' }, { status: 'failed' }],
+  [{ status: 'CANCELLED' }, { reason: 'declined' }],
   [{ status: 'FAILED', reason: 'EXPIRED' }, { reason: 'approval_timeout' }],
   [{ status: 'FAILED', reason: { code: 'NOT_ENOUGH_FUNDS' } }, { reason: 'insufficient_funds' }],
   [{ status: 'FAILED', reason: 'PAYEE_NOT_FOUND' }, { reason: 'operator_error' }],

@@ -21,9 +21,12 @@ import {
 
 const MAX_CALLS_PER_SECOND = 10;
 
-const FAILED_STATUSES = ['FAILED', 'CANCELLED'];
+const REASONS_BY_STATUS: Record<string, FailureReason> = {
+  FAILED: 'unspecified',
+  CANCELLED: 'declined',
+};
 
-const FAILURE_REASONS: Record<string, FailureReason> = {
+const REASONS_BY_CODE: Record<string, FailureReason> = {
   NOT_ENOUGH_FUNDS: 'insufficient_funds',
   LOW_BALANCE_OR_PAYEE_LIMIT_REACHED_OR_NOT_ALLOWED: 'insufficient_funds',
   COULD_NOT_PERFORM_TRANSACTION: 'approval_timeout',
@@ -64,8 +67,9 @@ const paymentSchema = z.object({
 
 function parsePaymentResult(json: unknown, expectedCurrency: string): PaymentResult {
   const { status, amount, currency, financialTransactionId, reason } = paymentSchema.parse(json);
-  if (FAILED_STATUSES.includes(status)) {
-    return { status: 'failed', reason: FAILURE_REASONS[reason] ?? 'unspecified', code: reason };
+  const statusReason = REASONS_BY_STATUS[status];
+  if (statusReason) {
+    return { status: 'failed', reason: REASONS_BY_CODE[reason] ?? statusReason, code: reason };
   }
   // A success without an amount cannot be compared with the order, so polling continues.
   if (status !== 'SUCCESSFUL' || amount === '') return { status: 'pending' };
