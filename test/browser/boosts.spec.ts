@@ -35,6 +35,26 @@ test('a seller short of credits tops up and lands back on their selection', asyn
   expect(await getBalance(seller)).toBe(35);
 });
 
+test('a purchase whose responses are lost is confirmed without a top-up', async ({
+  stack,
+  openApp,
+}) => {
+  const { seller, listing } = await createFundedSeller(stack);
+  await Promise.all(Array.from({ length: 4 }, () => buyBoost(seller, listing, ['priority'])));
+  const page = await openApp(`/ad/${listing.id}/boost`, { account: seller });
+  await page.route('**/boosts', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await page.getByRole('checkbox', { name: 'Priority' }).click();
+  await pressButton(page, /^Pay 10 credits/);
+  await getVisibleText(page, 'Your balance: 0 credits').waitFor();
+
+  await page.unroute('**/boosts');
+  await pressButton(page, /^Pay 10 credits/);
+  await expect(page.getByRole('heading', { name: 'Purchase confirmed' })).toBeVisible();
+});
+
 test('Boost says first that priority will move the expiry', async ({ stack, openApp }) => {
   const { seller, listing } = await createFundedSeller(stack);
   await Promise.all(Array.from({ length: 4 }, () => buyBoost(seller, listing, ['priority'])));

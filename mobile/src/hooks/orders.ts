@@ -54,5 +54,9 @@ export function useCreateOrder(): UseMutationResult<Order, Error, OrderFields> {
     onSuccess(order) {
       queryClient.setQueryData(['orders', 'detail', order.id], order);
     },
+    onError() {
+      // After a lost response the order may exist, and Checkout then shows it as waiting.
+      void queryClient.invalidateQueries({ queryKey: ORDER_LIST_KEY });
+    },
   });
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/connectivity';
 import { useBalance } from '../../hooks/credits';
 import { useFormat } from '../../hooks/format';
-import { getFailureCode } from '../../services/apiErrors';
+import { getFailureCode, isRetryable } from '../../services/apiErrors';
 import { IS_TOP_UP_ENABLED } from '../../settings';
 import { ErrorCallout } from '../ErrorCallout';
 import { Button } from '../kit/Button';
@@ -41,8 +41,10 @@ export function PayWithCreditsButton({
   // A known balance reports this refusal by itself, and stops doing so after a top-up.
   const isErrorRedundant =
     balance !== undefined && getFailureCode(mutation.error) === 'not_enough_credits';
+  // The balance may be low because of this very purchase, whose repeat costs nothing.
+  const isOutcomeUnknown = mutation.isPending || isRetryable(mutation.error);
 
-  if (balance !== undefined && balance < credits && !mutation.isPending) {
+  if (balance !== undefined && balance < credits && !isOutcomeUnknown) {
     return (
       <Column $gap="sm">
         <Callout
