@@ -17,6 +17,7 @@ test('a seller short of credits tops up and lands back on their selection', asyn
   const listing = await publishListing(seller);
   const page = await openApp(`/ad/${listing.id}/boost?published=1`, { account: seller });
   await expect(getVisibleText(page, 'Your listing is published')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Verify my phone number' })).toBeVisible();
   await checkScreen(page, 'boost-after-publishing');
   await page.getByRole('checkbox', { name: 'Priority' }).click();
   await page.getByRole('checkbox', { name: 'Partner recommendation' }).click();

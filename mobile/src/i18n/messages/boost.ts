@@ -4,8 +4,8 @@ export const boost = {
   title: { fr: 'Booster l’annonce', en: 'Boost' },
   publishedTitle: { fr: 'Votre annonce est publiée', en: 'Your listing is published' },
   publishedBody: {
-    fr: 'Les acheteurs la voient déjà. Les options ci-dessous sont facultatives.',
-    en: 'Buyers can see it now. The options below are up to you.',
+    fr: 'Visible jusqu’au {{date}}. Les options ci-dessous sont facultatives.',
+    en: 'Buyers can see it until {{date}}. The options below are up to you.',
   },
   skip: { fr: 'Passer et voir l’annonce', en: 'Skip and view listing' },
   viewListing: { fr: 'Voir l’annonce', en: 'View listing' },

@@ -14,6 +14,7 @@ import { Section } from '../../components/kit/Section';
 import { PartnerPickerSheet } from '../../components/partners/PartnerPickerSheet';
 import { Screen } from '../../components/Screen';
 import type { BoostMutation } from '../../hooks/boosts';
+import { useFormat } from '../../hooks/format';
 import { FreeRenewalOffer } from './FreeRenewalOffer';
 import { ListingSummary } from './ListingSummary';
 import { OptionCard } from './OptionCard';
@@ -35,6 +36,7 @@ export function BoostForm({
   onSkip,
 }: BoostFormProps): ReactElement {
   const { t } = useTranslation();
+  const { formatDate } = useFormat();
   const [checkedOptions, setCheckedOptions] = useState(initialOptions);
   const [pickedPartner, setPickedPartner] = useState<Partner>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -73,15 +75,18 @@ export function BoostForm({
 
   return (
     <Screen title={t('boost.title')} footer={footer} onBack={isJustPublished ? onSkip : undefined}>
-      {isJustPublished && (
-        <Callout
-          icon={CircleCheck}
-          title={t('boost.publishedTitle')}
-          text={t('boost.publishedBody')}
-        />
+      {isJustPublished ? (
+        <>
+          <Callout
+            icon={CircleCheck}
+            title={t('boost.publishedTitle')}
+            text={t('boost.publishedBody', { date: formatDate(listing.expiresAt) })}
+          />
+          <PhoneVerificationPrompt />
+        </>
+      ) : (
+        <ListingSummary listing={listing} />
       )}
-      <ListingSummary listing={listing} />
-      {isJustPublished && <PhoneVerificationPrompt />}
       {listing.status === 'expired' && !listing.freeRenewalUsed && (
         <FreeRenewalOffer listingId={listing.id} />
       )}
