@@ -53,8 +53,8 @@ export function buildMtnStatusBody(payment: StandInPayment): object {
     },
   };
   return {
+    ...payment.echoedFields,
     amount: String(payment.amountXaf),
-    currency: 'XAF',
     payer: { partyIdType: 'MSISDN', partyId: payment.payerPhone.slice(1) },
     ...fieldsByStatus[payment.status],
     ...payment.responseOverrides,
@@ -97,7 +97,8 @@ export function startMtnStandIn(state: OperatorState): Promise<HttpStandIn> {
         return reply.status(500).send({ code: 'INVALID_CALLBACK_URL_HOST' });
       }
 
-      const payerPhone = `+${data.body.payer.partyId}`;
+      const { amount, payer, ...echoedFields } = data.body;
+      const payerPhone = `+${payer.partyId}`;
       const isCameroonian = /^\+2376\d{8}$/.test(payerPhone);
       const walletFault = isCameroonian ? state.walletFaults.get(payerPhone) : 'not_found';
       // MTN accepts the request of a wallet that cannot pay, and reports the failure in the status.
@@ -105,10 +106,11 @@ export function startMtnStandIn(state: OperatorState): Promise<HttpStandIn> {
         id,
         operator: 'mtn',
         payerPhone,
-        amountXaf: Number(data.body.amount),
+        amountXaf: Number(amount),
         status: walletFault ? 'failed' : 'pending',
         receiptId: String(randomInt(1e9, 1e10)),
         callbackUrl,
+        echoedFields,
         walletFault,
       });
       return reply.status(202).send();

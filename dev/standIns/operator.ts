@@ -12,6 +12,8 @@ export interface StandInPayment {
   status: 'pending' | 'succeeded' | 'failed';
   receiptId: string;
   callbackUrl: string | undefined;
+  /** The other fields of the request, which every status response repeats. */
+  echoedFields: Record<string, string>;
   /** Set when the operator refused the request without prompting the payer. */
   walletFault?: WalletFault;
   /** Replaces fields of the status response, to reproduce the variants of the real operator. */

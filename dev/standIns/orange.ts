@@ -51,6 +51,7 @@ export function buildOrangeStatusBody(payment: StandInPayment): object {
   return {
     message: `${code} :: ${text}`,
     data: {
+      ...payment.echoedFields,
       payToken: payment.id,
       subscriberMsisdn: payment.payerPhone.replace('+237', ''),
       amount: payment.amountXaf,
@@ -105,6 +106,7 @@ export function startOrangeStandIn(state: OperatorState): Promise<HttpStandIn> {
       if (!unusedPayTokens.delete(body.payToken)) {
         return reply.status(417).send({ message: '99004 :: payToken invalide' });
       }
+      const { channelUserMsisdn, description, notifUrl } = body;
       const payerPhone = `+237${body.subscriberMsisdn}`;
       const walletFault = state.walletFaults.get(payerPhone);
       const payment: StandInPayment = {
@@ -114,7 +116,8 @@ export function startOrangeStandIn(state: OperatorState): Promise<HttpStandIn> {
         amountXaf: Number(body.amount),
         status: walletFault ? 'failed' : 'pending',
         receiptId: `MP${randomInt(1e5, 1e6)}.${randomInt(1e3, 1e4)}.A${randomInt(1e4, 1e5)}`,
-        callbackUrl: body.notifUrl,
+        callbackUrl: notifUrl,
+        echoedFields: { channelUserMsisdn, description, notifUrl },
         walletFault,
       };
       state.payments.unshift(payment);
