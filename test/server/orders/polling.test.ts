@@ -151,11 +151,13 @@ test('a stalled operator holds up no job, sweep or other operator', async ({
 }) => {
   const account = await createAccount(stack);
   const { queue } = stack.app.context.paymentGateways.orange;
-  await Promise.all(Array.from({ length: 8 }, () => placeOrder(account)));
+  for (const payer of [account, await createAccount(stack)]) {
+    await Promise.all(Array.from({ length: 6 }, () => placeOrder(payer)));
+  }
   stack.standIns.servers.orange.stalledPaths = /paymentstatus/;
   onTestFinished(() => (stack.standIns.servers.orange.stalledPaths = undefined));
-  // Twice as many checks as there are job workers.
-  await expect.poll(() => queue.pending).toBeGreaterThanOrEqual(8);
+  // More checks than there are job workers.
+  await expect.poll(() => queue.pending).toBeGreaterThanOrEqual(12);
 
   await answerOrder(stack, await placeOrder(account, { operator: 'mtn' }), 'succeeded', 0);
   await stack.advanceTime({ minutes: 1 });
