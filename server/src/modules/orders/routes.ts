@@ -44,7 +44,7 @@ function registerCallbackRoute(server: HttpServer, context: AppContext): void {
 }
 
 export function registerOrderRoutes(server: HttpServer, context: AppContext): void {
-  server.addHook('preClose', () => stopChecks(context));
+  server.addHook('onClose', () => stopChecks(context));
 
   // A plugin scope confines the body parser of the callback to that route.
   server.register((scope, _options, done) => {
