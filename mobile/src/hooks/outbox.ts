@@ -23,10 +23,14 @@ export function useOutboxEntries({ conversation, messages }: Thread): OutboxEntr
   );
 }
 
+/** An entry that is the conversation's last message was stored, and only its response was lost. */
 export function useHasUnsentMessage(conversation: Conversation): boolean {
   const scope = getOutboxScope(conversation);
   return useStore(outboxStore, ({ entries }) =>
-    entries.some((entry) => isInScope(entry, scope) && !entry.isSending),
+    entries.some(
+      (entry) =>
+        isInScope(entry, scope) && !entry.isSending && entry.id !== conversation.lastMessage?.id,
+    ),
   );
 }
 

@@ -28,10 +28,10 @@ export function OfferSheet({
   const { formatXaf, formatUnit } = useFormat();
   const isOnline = useIsOnline();
   const { listing } = conversation;
-  const openOffer = messages.find(({ offerStatus }) => offerStatus === 'open');
+  const lastOffer = messages.findLast(({ kind }) => kind === 'offer');
   const form = useForm({
     resolver: zodResolver(offerTermsSchema),
-    defaultValues: { offerXaf: '', offerQuantity: openOffer?.offerQuantity ?? '' },
+    defaultValues: { offerXaf: '', offerQuantity: lastOffer?.offerQuantity ?? '' },
   });
   const terms = offerTermsSchema.safeParse(useWatch({ control: form.control })).data;
   const submitForm = form.handleSubmit((values) => {
@@ -76,7 +76,7 @@ export function OfferSheet({
         suffix={listing && <Text color="textSecondary">{formatUnit(listing.unit, 2)}</Text>}
         inputMode="numeric"
       />
-      {openOffer && (
+      {lastOffer?.offerStatus === 'open' && (
         <Text variant="small" color="textSecondary">
           {t('chat.replacesOffer')}
         </Text>

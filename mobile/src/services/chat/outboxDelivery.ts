@@ -1,6 +1,7 @@
-import type { Message, MessageCreate } from '@luumo/contract/chat';
+import type { MessageCreate } from '@luumo/contract/chat';
 import { MutationObserver } from '@tanstack/react-query';
 
+import { isRetryable } from '../apiErrors';
 import { generateId } from '../ids';
 import { getPhotoFailureCode } from '../photos/photoErrors';
 import { uploadPhoto } from '../photos/uploadPhoto';
@@ -34,33 +35,52 @@ function assertSignedIn(userId: string): void {
   }
 }
 
-async function deliverEntry({
-  id,
-  userId,
-  conversationId,
-  content,
-}: OutboxEntry): Promise<Message> {
-  assertSignedIn(userId);
+/** A mutation brings the retry policy of every other write. */
+function requestWithRetries<Result>(
+  userId: string,
+  sendRequest: () => Promise<Result>,
+): Promise<Result> {
+  const observer = new MutationObserver(queryClient, {
+    mutationFn() {
+      assertSignedIn(userId);
+      return sendRequest();
+    },
+  });
+  return observer.mutate().finally(() => observer.reset());
+}
+
+/** The upload is retried apart from the message, so that a lost message does not repeat it. */
+async function deliverEntry({ id, userId, conversationId, content }: OutboxEntry): Promise<void> {
   const request: MessageCreate =
     content.kind === 'photo'
-      ? { id, conversationId, kind: 'photo', storageKey: await uploadPhoto(content.photoId) }
+      ? {
+          id,
+          conversationId,
+          kind: 'photo',
+          storageKey: await requestWithRetries(userId, () => uploadPhoto(content.photoId)),
+        }
       : { id, conversationId, ...content };
   assertSignedIn(userId);
   const message = await emitMessage(request);
-  assertSignedIn(userId);
-  return message ?? postMessage(request);
+  handleNewMessage(message ?? (await requestWithRetries(userId, () => postMessage(request))));
 }
 
-/** Later entries fail with it, so that none overtakes it. */
+/**
+ * After a network or server fault, later entries fail too, so that none overtakes this one. A
+ * refused entry fails alone, since it would otherwise block its conversation for good.
+ */
 function failEntry(entry: OutboxEntry, error: unknown): void {
-  updateOutboxEntries((other) => isInScope(other, entry), { isSending: false });
-  updateOutboxEntries(({ id }) => id === entry.id, { failureCode: getPhotoFailureCode(error) });
+  if (isRetryable(error)) {
+    updateOutboxEntries((other) => isInScope(other, entry), { isSending: false });
+  }
+  const failureCode = getPhotoFailureCode(error);
+  updateOutboxEntries(({ id }) => id === entry.id, { isSending: false, failureCode });
   // A refusal may come from a block, a hiding or a suspension that the screen does not show yet.
   void queryClient.invalidateQueries({ queryKey: getThreadKey(entry.conversationId) });
   void queryClient.invalidateQueries({ queryKey: ['me'] });
 }
 
-/** Sends the scope's entries one at a time, oldest first, and stops at the first failure. */
+/** Sends the scope's entries one at a time, oldest first. */
 export async function flushOutbox(scope: OutboxScope): Promise<void> {
   const isMatch = (entry: OutboxEntry): boolean => isInScope(entry, scope);
   updateOutboxEntries(isMatch, { isSending: true, failureCode: undefined });
@@ -68,22 +88,16 @@ export async function flushOutbox(scope: OutboxScope): Promise<void> {
 
   const controller = new AbortController();
   flushControllers.set(scope.conversationId, controller);
-  // A mutation brings the retry policy of every other write.
-  const delivery = new MutationObserver(queryClient, {
-    mutationFn: deliverEntry,
-    onSuccess: handleNewMessage,
-  });
   while (!controller.signal.aborted) {
-    const entry = outboxStore.getState().entries.find(isMatch);
-    if (!entry?.isSending) {
+    const entry = outboxStore.getState().entries.find((item) => isMatch(item) && item.isSending);
+    if (!entry) {
       flushControllers.delete(scope.conversationId);
       break;
     }
-    await delivery.mutate(entry).catch((error: unknown) => {
+    await deliverEntry(entry).catch((error: unknown) => {
       if (!controller.signal.aborted) failEntry(entry, error);
     });
   }
-  delivery.reset();
 }
 
 export function enqueueMessage(scope: OutboxScope, content: OutgoingContent): void {

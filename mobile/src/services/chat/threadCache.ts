@@ -97,6 +97,8 @@ export function applyMessage(message: Message): void {
   const thread = getThread(conversationId);
   if (thread && sequence <= getLastSequence(thread.messages) + 1) {
     addMessages(conversationId, [message]);
+    // A new message in a read-only thread means that the block or hiding has ended.
+    if (thread.conversation.readOnlyReason) void restartQueries(getThreadKey(conversationId));
   } else {
     void restartQueries(getThreadKey(conversationId));
   }
