@@ -1,10 +1,21 @@
-import type { NoticeEvent } from '@luumo/contract/notices';
+import type { Notice, NoticeEvent } from '@luumo/contract/notices';
 import { generateId } from '@luumo/mobile/src/services/ids';
+import { fetchNotices } from '@luumo/mobile/src/services/notices';
 import type { PushService } from '@luumo/mobile/src/services/push/pushService';
+import { sessionStore } from '@luumo/mobile/src/services/sessionStore';
 import { getSocket } from '@luumo/mobile/src/services/socket';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const TOKEN_KEY = 'dev.pushToken';
+
+/** Undefined for a notice that the server does not push: one that is read, or of a muted topic. */
+async function findPushedNotice(noticeId: string): Promise<Notice | undefined> {
+  const { items } = await fetchNotices(undefined);
+  const mutedTopics = sessionStore.getState().session?.user.mutedTopics ?? [];
+  return items.find(
+    ({ id, readAt, topic }) => id === noticeId && !readAt && !mutedTopics.includes(topic),
+  );
+}
 
 /**
  * Registers a made-up device token, so that the server's pushes appear in the dev console. Since
@@ -20,9 +31,15 @@ export const localPushService: PushService = {
   },
   unregister: () => AsyncStorage.removeItem(TOKEN_KEY),
   onMessage(listener) {
-    function raiseNotice(notice: NoticeEvent): void {
-      console.info('Local push', notice);
-      listener({ notice, isTapped: false });
+    function raiseNotice({ id }: NoticeEvent): void {
+      findPushedNotice(id).then(
+        (notice) => {
+          if (!notice) return;
+          console.info('Local push', notice);
+          listener({ notice, title: notice.title, body: notice.body, isTapped: false });
+        },
+        (error: unknown) => console.info('Local push dropped', error),
+      );
     }
     getSocket().on('notice:new', raiseNotice);
     return () => void getSocket().off('notice:new', raiseNotice);

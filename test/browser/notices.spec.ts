@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 import { createAccount } from '../support/accounts';
 import { test } from '../support/browserTest';
+import { createChat, sendOffer } from '../support/chat';
+import { getMessageList } from '../support/chatScreen';
 import { addNotices, listNotices } from '../support/notices';
 import { verifyPhone } from '../support/phones';
 import { getPushes, waitForPushToken } from '../support/pushes';
@@ -28,6 +30,33 @@ test('a notice raises the bell, and tapping it opens its subject and marks it as
 
   await expect(page.getByRole('heading', { name: 'Verify your number' })).toBeVisible();
   await expect.poll(async () => (await listNotices(account))[0].readAt).not.toBeNull();
+});
+
+test('a push that arrives while the app is open shows a toast, which opens its subject', async ({
+  stack,
+  openApp,
+}) => {
+  const { seller, buyer, conversationId } = await createChat(stack);
+  const page = await openApp('/', { account: seller });
+  await expect.poll(() => stack.app.context.io.sockets.sockets.size).toBe(1);
+
+  await sendOffer(buyer, conversationId);
+  await pressButton(page, 'Test Restaurant Made you an offer');
+
+  await expect(getMessageList(page).getByText('12,000 FCFA')).toBeVisible();
+});
+
+test('a toast closes by itself', async ({ stack, openApp }) => {
+  const account = await createAccount(stack);
+  const viewport = { width: 320, height: 568 };
+  const page = await openApp('/', { account, locale: 'fr-FR', viewport });
+  await expect.poll(() => stack.app.context.io.sockets.sockets.size).toBe(1);
+
+  await addNotices(stack, account);
+  await getVisibleText(page, 'Paiement reçu').waitFor();
+  await checkScreen(page, 'notice-toast-fr');
+
+  await expect(getVisibleText(page, 'Paiement reçu')).toBeHidden();
 });
 
 test('notices show on returning to the app when no push or socket event arrives', async ({

@@ -2,11 +2,8 @@ import type { NoticeEvent, NoticeTopic } from '@luumo/contract/notices';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useServices } from '../contexts/ServicesContext';
 import { queryClient } from '../services/queryClient';
-import { sessionStore } from '../services/sessionStore';
 import { getSocket } from '../services/socket';
-import { useOpenNotice } from './notices';
 import { usePushSync } from './push';
 
 /** What a notice of each topic may have changed. The chat's own events keep its queries current. */
@@ -29,7 +26,7 @@ const FOREGROUND_RESOURCES = [
   'banners',
 ];
 
-function refreshNoticeQueries({ topic }: NoticeEvent): void {
+export function refreshNoticeQueries({ topic }: NoticeEvent): void {
   for (const resource of ['notices', ...TOPIC_RESOURCES[topic]]) {
     void queryClient.invalidateQueries({ queryKey: [resource] });
   }
@@ -57,17 +54,6 @@ function subscribeToNotices(): () => void {
 
 /** Keeps notices and their subjects current, also on a phone that drops every push. */
 export function useNoticeSync(): void {
-  const { pushService } = useServices();
-  const openNotice = useOpenNotice();
   usePushSync();
   useEffect(() => subscribeToNotices(), []);
-  useEffect(
-    () =>
-      pushService?.onMessage(({ notice, isTapped }) => {
-        if (!sessionStore.getState().session) return;
-        if (!getSocket().connected) refreshNoticeQueries(notice);
-        if (isTapped) openNotice(notice);
-      }),
-    [pushService, openNotice],
-  );
 }

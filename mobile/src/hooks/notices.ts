@@ -30,7 +30,7 @@ export function useMarkNoticesRead(): UseMutationResult<void, Error, NoticeReadi
   });
 }
 
-function getSubjectHref({ type, id }: NoticeSubject): Href {
+export function getSubjectHref({ type, id }: NoticeSubject): Href {
   const hrefs: Record<NoticeSubject['type'], Href> = {
     listing: `/ad/${id}`,
     conversation: `/chat/${id}`,

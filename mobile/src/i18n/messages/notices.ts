@@ -10,6 +10,7 @@ export const notices = {
   unread: { fr: 'Nouveau', en: 'New' },
   unreadCount_one: { fr: '{{count}} non lue', en: '{{count}} unread' },
   unreadCount_other: { fr: '{{count}} non lues', en: '{{count}} unread' },
+  dismiss: { fr: 'Fermer la notification', en: 'Close the notification' },
   markAllRead: { fr: 'Tout marquer comme lu', en: 'Mark all as read' },
 
   permissionMissing: {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 
 import { FlexColumn, Ground } from '../../components/kit/Layout';
+import { NoticeToast } from '../../components/notices/NoticeToast';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useUserSync } from '../../hooks/account';
 import { useChatSync } from '../../hooks/chatSync';
@@ -44,6 +45,7 @@ export function AppFrame(): ReactElement {
           <Stack
             screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }}
           />
+          <NoticeToast topInset={insets.top} />
         </SafeColumn>
       </KeyboardAvoidingView>
     </Ground>

@@ -32,7 +32,8 @@ function subscribeToMessages(
     const { data } = pushDataSchema.safeParse(request.content.data);
     if (!data) return;
     const subject = { type: data.subjectType, id: data.subjectId ?? null };
-    listener({ notice: { id: data.noticeId, topic: data.noticeTopic, subject }, isTapped });
+    const notice = { id: data.noticeId, topic: data.noticeTopic, subject };
+    listener({ notice, title: request.content.title, body: request.content.body, isTapped });
   }
 
   function reportTap({ notification }: Notifications.NotificationResponse): void {
@@ -49,7 +50,7 @@ function subscribeToMessages(
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-/** No notification handler is set, so the library shows no push while the app is open. */
+/** No notification handler is set, since the app itself shows a push that arrives while it is open. */
 export function createDevicePushService(libraryPromise: Promise<Library>): PushService {
   return {
     async getPermission() {

@@ -5,6 +5,8 @@ export type PushPermission = 'granted' | 'askable' | 'blocked';
 
 export interface PushMessage {
   notice: NoticeEvent;
+  title: string | null;
+  body: string | null;
   /** True when the user tapped the push; false when it arrived while the app was open. */
   isTapped: boolean;
 }
