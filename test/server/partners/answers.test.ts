@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 
+import { createAccount } from '../../support/accounts';
 import { getBalance } from '../../support/credits';
 import { getFailure } from '../../support/failures';
 import { getNoticesOfKind } from '../../support/noticeKinds';
@@ -99,4 +100,14 @@ test.for([
   expect(await getNoticesOfKind(partner, 'recommended_listing_changed')).toHaveLength(
     expectedCount,
   );
+});
+
+test('a second partner’s acceptance does not repeat a search alert', async ({ stack }) => {
+  const buyer = await createAccount(stack);
+  await buyer.api.post('/saved-searches', { q: 'corn', recommended: true });
+  const { seller, listing } = await createAcceptedLink(stack);
+  await stack.waitForJobs();
+  await recommendListing(stack, seller, listing, await createPartner(stack));
+  await stack.waitForJobs();
+  expect(await getNoticesOfKind(buyer, 'saved_search_match')).toHaveLength(1);
 });

@@ -36,7 +36,7 @@ export function selectLinkDetails(
         eb
           .selectFrom('listings')
           .select(['listings.id', 'title', 'priceXaf', 'unit', 'coverKey'])
-          .select(['listings.status', 'ownerSuspended'])
+          .select(['listings.status', 'ownerSuspended', 'isRecommended'])
           .whereRef('listings.id', '=', 'listingId'),
       ).as('listing'),
     ]);

@@ -12,7 +12,14 @@ export interface LinkDetails extends Row<'partnerLinks'> {
     (Pick<Row<'profiles'>, 'userId' | 'name' | 'isPartner'> & Pick<Row<'users'>, 'status'>) | null;
   listing: Pick<
     Row<'listings'>,
-    'id' | 'title' | 'priceXaf' | 'unit' | 'coverKey' | 'status' | 'ownerSuspended'
+    | 'id'
+    | 'title'
+    | 'priceXaf'
+    | 'unit'
+    | 'coverKey'
+    | 'status'
+    | 'ownerSuspended'
+    | 'isRecommended'
   > | null;
 }
 

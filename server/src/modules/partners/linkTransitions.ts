@@ -93,7 +93,9 @@ export async function acceptLink(
   if (!listing || !isPubliclyViewable(listing)) throw new AppError('listing_state_conflict');
   await setLinkStatus(transaction, link, 'accepted');
   await refreshRecommendedFlag(transaction, listing.id);
-  await enqueueJob(transaction, 'match_saved_searches', { listingId: listing.id });
+  if (!listing.isRecommended) {
+    await enqueueJob(transaction, 'match_saved_searches', { listingId: listing.id });
+  }
   await notifyOfAcceptance(transaction, link, now);
 }
 
