@@ -44,10 +44,10 @@ async function createSamplePartner(
 }
 
 export async function createSampleBusinesses(sampleData: SampleData): Promise<void> {
-  // The banners open listings of personal profiles, which are active until a business is created.
-  await createSampleBanners(sampleData);
   await createSamplePartner(sampleData, 'partner');
   await createSamplePartner(sampleData, 'lekie');
+  // The applicant's banner opens a listing of its personal profile, which must still be active.
+  await createSampleBanners(sampleData);
   await createSampleBusiness(sampleData, 'wouri');
   await sampleData.accounts.wouri.api.put('/me/partner-application', {
     note: 'Nous fournissons du matériel et des intrants aux exploitations du Littoral. (Candidature d’exemple)',
