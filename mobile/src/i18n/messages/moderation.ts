@@ -32,9 +32,6 @@ export const moderation = {
     en: 'New reports will appear here, oldest first.',
   },
 
-  weekCount_one: { fr: '{{count}} semaine', en: '{{count}} week' },
-  weekCount_other: { fr: '{{count}} semaines', en: '{{count}} weeks' },
-  allRegions: { fr: 'Tout le Cameroun', en: 'All of Cameroon' },
   reviewDeadline: { fr: 'À examiner avant le {{date}}', en: 'Review by {{date}}' },
   noBannersTitle: { fr: 'Aucune bannière à examiner', en: 'No banners to review' },
   noBannersBody: {

@@ -42,10 +42,10 @@ function PendingBannerCard({ banner, onDecide }: PendingBannerCardProps): ReactE
       </CardHeader>
       <BannerImage uri={resolveApiUrl(banner.imageUrl)} />
       <Row $gap="xs" $wrap>
-        <Badge label={t('moderation.weekCount', { count: banner.weeks })} />
+        <Badge label={t('banners.weeks', { count: banner.weeks })} />
         <Badge
           tone="neutral"
-          label={targetRegion ? formatRegion(targetRegion) : t('moderation.allRegions')}
+          label={targetRegion ? formatRegion(targetRegion) : t('banners.allRegions')}
         />
         {category && <Badge tone="neutral" label={formatCategory(category)} />}
       </Row>
