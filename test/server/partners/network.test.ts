@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { createApiClient } from '../../../dev/apiClient';
 import { createAccount } from '../../support/accounts';
 import { publishListing } from '../../support/listings';
+import { suspendAccount } from '../../support/moderation';
 import { createPartner, recommendListing, updateLink } from '../../support/partners';
 import { test } from '../../support/serverTest';
 
@@ -52,6 +53,12 @@ test('two shared partners list a listing once', async ({ stack }) => {
 test('a revoked link takes its profile out of the network', async ({ stack }) => {
   const { partner, origin, other } = await createNetwork(stack);
   await updateLink(partner, other.link, 'revoked');
+  expect(await getNetworkIds(stack, origin)).toEqual([]);
+});
+
+test('a suspended partner has no network', async ({ stack }) => {
+  const { partner, origin } = await createNetwork(stack);
+  await suspendAccount(stack, partner);
   expect(await getNetworkIds(stack, origin)).toEqual([]);
 });
 

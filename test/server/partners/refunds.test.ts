@@ -1,10 +1,10 @@
-import { lockUser } from '@luumo/server/modules/accounts/users';
 import { declineUnanswerableLinks } from '@luumo/server/modules/partners/linkTransitions';
 import { withdrawPartnerFlag } from '@luumo/server/modules/partners/partnerFlag';
 import { expect } from 'vitest';
 
 import { getLedger } from '../../support/credits';
 import { getFailure } from '../../support/failures';
+import { raceBehindUserLock } from '../../support/locks';
 import { getNoticesOfKind } from '../../support/noticeKinds';
 import { createPendingLink, listLinks, updateLink } from '../../support/partners';
 import { test } from '../../support/serverTest';
@@ -66,25 +66,10 @@ test.for(['decline', 'sweep'])(
         { status: 'declined' },
         { validateStatus: (status) => status < 500 },
       );
-    const countBlockedQueries = async () =>
-      (
-        await context.pool.query(
-          "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-        )
-      ).rowCount;
 
-    // Both read the link as pending, then queue on the seller's lock, which is held here.
-    const operations = [];
-    await context.database.transaction().execute(async (transaction) => {
-      await lockUser(transaction, seller.user.id);
-      for (const start of firstName === 'sweep'
-        ? [runSweep, sendDecline]
-        : [sendDecline, runSweep]) {
-        operations.push(start());
-        await expect.poll(countBlockedQueries, { timeout: 10_000 }).toBe(operations.length);
-      }
-    });
-    await Promise.all(operations);
+    // Both read the link as pending before either gets the seller's lock.
+    const operations = firstName === 'sweep' ? [runSweep, sendDecline] : [sendDecline, runSweep];
+    await raceBehindUserLock(stack, seller, operations);
 
     await expectOneRefund(seller);
   },
