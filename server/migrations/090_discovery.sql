@@ -26,10 +26,13 @@ CREATE TABLE ratings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   seller_user_id uuid NOT NULL REFERENCES users,
   author_user_id uuid NOT NULL REFERENCES users,
+  -- A number can be verified on one account after another, and must still count once.
+  author_phone_hash text NOT NULL,
   stars integer NOT NULL CHECK (stars BETWEEN 1 AND 5),
   comment text NOT NULL,
   created_at timestamptz NOT NULL,
-  UNIQUE (author_user_id, seller_user_id)
+  UNIQUE (author_user_id, seller_user_id),
+  UNIQUE (author_phone_hash, seller_user_id)
 );
 CREATE INDEX ON ratings (seller_user_id, created_at DESC, id DESC) INCLUDE (author_user_id, stars);
 

@@ -52,6 +52,18 @@ test('a buyer’s rating after a second purchase replaces the first', async ({ s
   });
 });
 
+test('a number verified on a second account rates a seller once', async ({ stack }) => {
+  const { seller, listing, buyer, conversationId } = await createPurchase(stack);
+  const other = await createEligibleBuyer(stack, seller, listing.id);
+  await rateSeller(buyer, conversationId, { stars: 5 });
+  await verifyPhone(stack, other.buyer, buyer.user.phone);
+  await rateSeller(other.buyer, other.conversationId, { stars: 4 });
+  expect(await getReputation(stack, listing.profileId)).toMatchObject({
+    ratingCount: 1,
+    ratingAverage: 4,
+  });
+});
+
 test('a new business profile keeps the seller’s ratings', async ({ stack }) => {
   const { seller, buyer, conversationId } = await createPurchase(stack);
   await rateSeller(buyer, conversationId, { stars: 1 });

@@ -9,6 +9,7 @@ export interface DiscoveryTables {
     id: Generated<string>;
     sellerUserId: string;
     authorUserId: string;
+    authorPhoneHash: string;
     stars: number;
     comment: string;
     createdAt: Timestamp;

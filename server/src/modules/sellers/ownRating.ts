@@ -3,6 +3,7 @@ import { MAX_STARS, type OwnRating, type RatingFields } from '@luumo/contract/se
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { AppError } from '../../errors';
+import { computeKeyedHash } from '../../keyedHash';
 import { getUser, lockActiveUser } from '../accounts/users';
 import { createNotice } from '../notices/createNotice';
 
@@ -45,7 +46,7 @@ export async function getOwnRating(
 }
 
 export async function rateSeller(
-  { database, clock }: AppContext,
+  { database, clock, settings }: AppContext,
   userId: string,
   conversationId: string,
   rating: RatingFields,
@@ -59,11 +60,18 @@ export async function rateSeller(
 
     const createdAt = clock.now();
     const previousRating = await findRating(transaction, userId, seller.userId);
+    const authorPhoneHash = computeKeyedHash(settings.SECRET_KEY, phone);
+    const columns = { ...rating, authorPhoneHash, createdAt };
+    await transaction
+      .deleteFrom('ratings')
+      .where((eb) => eb.and({ authorPhoneHash, sellerUserId: seller.userId }))
+      .where('authorUserId', '<>', userId)
+      .execute();
     await transaction
       .insertInto('ratings')
-      .values({ ...rating, createdAt, authorUserId: userId, sellerUserId: seller.userId })
+      .values({ ...columns, authorUserId: userId, sellerUserId: seller.userId })
       .onConflict((conflict) =>
-        conflict.columns(['authorUserId', 'sellerUserId']).doUpdateSet({ ...rating, createdAt }),
+        conflict.columns(['authorUserId', 'sellerUserId']).doUpdateSet(columns),
       )
       .execute();
     if (previousRating) return;
