@@ -6,8 +6,14 @@ export const FRUITS_VEGETABLES: readonly ProductGroup[] = [
     parentId: 'tuber',
     rows: [
       ['cassava', 'net', 'manioc', 'cassava'],
-      ['potato', 'bag', 'pomme de terre', 'Irish potato|potato', 'irish'],
-      ['sweet_potato', 'bag', 'patate douce', 'sweet potato', 'patate|dankali'],
+      ['potato', 'bag', 'pomme de terre', 'Irish potato|potato', 'irish|pdt'],
+      [
+        'sweet_potato',
+        'bag',
+        'patate douce|patate douce orange',
+        'sweet potato|orange sweet potato',
+        'patate|dankali',
+      ],
       ['cocoyam', 'net', 'macabo', 'cocoyam|coco yam'],
       ['yam', 'heap', 'igname', 'yam'],
     ],
@@ -52,11 +58,17 @@ export const FRUITS_VEGETABLES: readonly ProductGroup[] = [
   {
     parentId: 'leafy_vegetable',
     rows: [
-      ['eru', 'bundle', 'okok', 'eru', 'fumbua|gnetum|okazi'],
+      ['eru', 'bundle', 'okok', 'eru', 'fumbua|gnetum|gnetum africanum|okazi'],
       ['bitterleaf', 'bundle', 'ndolè|vernonia', 'bitter leaf', 'ndoole'],
       ['huckleberry', 'bundle', 'morelle noire|morelle', 'huckleberry', 'njama njama|zom'],
-      ['amaranth', 'bundle', 'folong|amarante', 'amaranth', 'folon'],
-      ['jute_mallow', 'bundle', 'kelen kelen|corète', 'jute mallow', 'keleng keleng|lalo'],
+      ['amaranth', 'bundle', 'folong|amarante', 'amaranth|amaranth leaves', 'folon'],
+      [
+        'jute_mallow',
+        'bundle',
+        'kelen kelen|corète',
+        'jute mallow|jute mallow leaves',
+        'keleng keleng|lalo',
+      ],
       ['waterleaf', 'bundle', 'grassé|talinum', 'waterleaf|water leaf'],
       ['cassava_leaf', 'bundle', 'feuilles de manioc', 'cassava leaves', 'kpem|kwem'],
       ['pumpkin_leaf', 'bundle', 'feuilles de courge', 'pumpkin leaves', 'okongobong'],

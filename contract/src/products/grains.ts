@@ -15,8 +15,13 @@ export const GRAINS: readonly ProductGroup[] = [
   // Traders in the north call sorghum "mil" as well.
   {
     parentId: 'millet',
-    rows: [['sorghum', 'bag', 'sorgho', 'sorghum|guinea corn', 'mil rouge|muskuwaari|djigari']],
+    rows: [['sorghum', 'bag', 'sorgho', 'sorghum|guinea corn', 'muskuwaari|mouskouari']],
   },
+  {
+    parentId: 'sorghum',
+    rows: [['red_sorghum', 'bag', 'sorgho rouge', 'red sorghum', 'mil rouge|djigari']],
+  },
+  { parentId: 'maize', rows: [['popcorn', 'kg', 'maïs pop-corn', 'popcorn']] },
   { parentId: 'rice', rows: [['paddy', 'bag', 'riz paddy', 'paddy rice|paddy']] },
   {
     parentId: 'bean',

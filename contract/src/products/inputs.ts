@@ -7,7 +7,7 @@ export const INPUTS: readonly ProductGroup[] = [
       ['fertiliser', 'bag', 'engrais|fertilisant', 'fertiliser|fertilizer'],
       ['feed', 'bag', 'provende|aliment|nourriture', 'animal feed|feed|mash'],
       ['seed', 'kg', 'semences', 'seeds'],
-      ['seedling', 'piece', 'plants|pépinière|bouture|rejet', 'seedlings|nursery|cuttings|suckers'],
+      ['seedling', 'piece', 'plants|pépinière', 'seedlings|nursery'],
       ['pesticide', 'litre', 'pesticide|phytosanitaire', 'pesticide|agrochemical'],
       ['bran', 'bag', 'son|remoulage', 'bran'],
       ['oilcake', 'bag', 'tourteau', 'oil cake|cake'],
@@ -19,6 +19,8 @@ export const INPUTS: readonly ProductGroup[] = [
       ['spent_grain', 'bag', 'drêche', 'spent grain'],
       ['salt_lick', 'piece', 'pierre à lécher|natron', 'salt lick|mineral block'],
       ['vaccine', 'piece', 'vaccin', 'animal vaccine'],
+      ['vitamin', 'piece', 'vitamines', 'vitamins'],
+      ['antibiotic', 'piece', 'antibiotique|anticoccidien', 'antibiotic'],
       ['dewormer', 'piece', 'vermifuge|déparasitant', 'dewormer'],
       ['agricultural_lime', 'bag', 'chaux|dolomie', 'agricultural lime'],
       ['potting_soil', 'bag', 'terreau|terre noire', 'potting soil|top soil'],
@@ -36,6 +38,7 @@ export const INPUTS: readonly ProductGroup[] = [
       ['manure', 'bag', 'fumier|fumure|bouse|lisier', 'manure|dung|droppings'],
     ],
   },
+  { parentId: 'npk', rows: [['npk_20_10_10', 'bag', 'NPK 20-10-10', 'NPK 20-10-10', '20-10-10']] },
   {
     parentId: 'manure',
     rows: [['poultry_manure', 'bag', 'fiente|fiente de poule', 'poultry manure|chicken manure']],
@@ -44,8 +47,8 @@ export const INPUTS: readonly ProductGroup[] = [
     parentId: 'pesticide',
     rows: [
       ['herbicide', 'litre', 'herbicide|désherbant', 'herbicide|weed killer'],
-      ['insecticide', 'litre', 'insecticide', 'insecticide'],
-      ['fungicide', 'piece', 'fongicide', 'fungicide'],
+      ['insecticide', 'litre', 'insecticide|cyperméthrine', 'insecticide|cypermethrin'],
+      ['fungicide', 'piece', 'fongicide|mancozèbe', 'fungicide|mancozeb', 'Ridomil'],
       ['rodenticide', 'piece', 'raticide', 'rat poison'],
     ],
   },
@@ -95,9 +98,10 @@ export const INPUTS: readonly ProductGroup[] = [
       [
         'plantain_sucker',
         'piece',
-        'rejet de plantain|bananier|bananier plantain',
-        'plantain sucker|banana sucker',
+        'rejet de plantain|rejet|plant de plantain|bananier|bananier plantain',
+        'plantain sucker|banana sucker|sucker|banana seedling',
       ],
+      ['pineapple_sucker', 'piece', 'rejet d’ananas|plant d’ananas', 'pineapple sucker'],
       ['cocoa_seedling', 'piece', 'plant de cacao|cacaoyer', 'cocoa seedling'],
       ['coffee_seedling', 'piece', 'plant de café|caféier', 'coffee seedling'],
       [
@@ -106,9 +110,20 @@ export const INPUTS: readonly ProductGroup[] = [
         'palmier à huile|palmier',
         'oil palm seedling|oil palm|palm seedling',
       ],
-      ['cassava_cutting', 'bundle', 'boutures de manioc', 'cassava cuttings|cassava stems'],
+      ['cutting', 'bundle', 'boutures', 'cuttings'],
       ['rubber_seedling', 'piece', 'plant d’hévéa|hévéa', 'rubber seedling'],
       ['fruit_tree', 'piece', 'arbre fruitier|fruitier', 'fruit tree'],
+    ],
+  },
+  {
+    parentId: 'cutting',
+    rows: [
+      [
+        'cassava_cutting',
+        'bundle',
+        'boutures de manioc|plant de manioc',
+        'cassava cuttings|cassava stems',
+      ],
     ],
   },
   {

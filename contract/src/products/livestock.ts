@@ -18,7 +18,7 @@ export const LIVESTOCK: readonly ProductGroup[] = [
     parentId: 'chicken',
     rows: [
       ['broiler', 'head', 'poulet de chair', 'broiler|table bird', 'agric fowl|poulet de chaire'],
-      ['layer', 'head', 'pondeuse|poulette', 'layer hen|layer|pullet'],
+      ['layer', 'head', 'pondeuse|poulette|ponte', 'layer hen|layer|pullet'],
       [
         'village_chicken',
         'head',
@@ -53,6 +53,7 @@ export const LIVESTOCK: readonly ProductGroup[] = [
     rows: [
       ['bull', 'head', 'taureau|taurillon', 'bull'],
       ['heifer', 'head', 'génisse', 'heifer'],
+      ['gudali', 'head', 'goudali', 'Gudali'],
       ['calf', 'head', 'veau', 'calf'],
       ['dairy_cow', 'head', 'vache laitière', 'dairy cow'],
     ],
@@ -87,7 +88,7 @@ export const LIVESTOCK: readonly ProductGroup[] = [
       ['nile_perch', 'kg', 'capitaine', 'Nile perch'],
       ['sole', 'kg', 'sole', 'sole'],
       ['sea_catfish', 'kg', 'mâchoiron', 'sea catfish'],
-      ['bonga', 'heap', 'ethmalose', 'bonga', 'bifaga|mbounga'],
+      ['bonga', 'heap', 'ethmalose', 'bonga', 'bifaga|mbounga|bounga'],
       ['kanga', 'kg', 'kanga|hétérotis', 'African bonytongue'],
       ['sardine', 'kg', 'sardine|sardinelle', 'sardine'],
       ['stockfish', 'kg', 'morue', 'stockfish|stock fish'],

@@ -4,7 +4,13 @@ import { TOWNS } from '@luumo/contract/towns';
 import { TRADE_UNITS } from '@luumo/contract/units';
 
 import { createToken, tokenize, type Token } from './tokens';
-import { CURRENCY_WORDS, FILLER_WORDS, LINKING_WORDS, QUALIFIERS } from './vocabulary';
+import {
+  CURRENCY_WORDS,
+  FILLER_WORDS,
+  LINKING_WORDS,
+  QUALIFIERS,
+  TOWN_NICKNAMES,
+} from './vocabulary';
 
 export type Meaning =
   | { type: 'product'; product: Product }
@@ -22,6 +28,8 @@ export interface LexiconNode {
   entry?: LexiconEntry;
   children: Map<string, LexiconNode>;
 }
+
+const MIN_NAME_PART_LENGTH = 3;
 
 const linkingWords = new Set(LINKING_WORDS.map((word) => createToken(word).folded));
 
@@ -43,7 +51,9 @@ export const LEXICON_ENTRIES: LexiconEntry[] = [
     createEntries(Object.values(product.names).flat(), { type: 'product', product }),
   ),
   ...QUALIFIERS.map((names) => createEntries(names, { type: 'qualifier', id: String(names[0]) })),
-  ...TOWNS.map(({ name }) => createEntries([name], { type: 'town', id: name })),
+  ...TOWNS.map(({ name }) =>
+    createEntries([name, ...(TOWN_NICKNAMES[name] ?? [])], { type: 'town', id: name }),
+  ),
   ...REGIONS.map((id) => createEntries(Object.values(REGION_NAMES[id]), { type: 'region', id })),
   ...TRADE_UNITS.map(({ id, fr, en, aliases = [] }) =>
     createEntries([...fr, ...en, ...aliases], { type: 'unit', id }),
@@ -77,19 +87,33 @@ function isQualifier({ stem }: Token): boolean {
   return LEXICON_ROOT.children.get(stem)?.entry?.meaning.type === 'qualifier';
 }
 
+interface NameMatch {
+  meaning: Meaning;
+  /** The number of tokens that the name takes. */
+  length: number;
+}
+
+/** Matches a product name typed with a surplus space ("egg plant"), or any name without its own. */
+function matchMisspacedName([first, second]: Token[]): NameMatch | undefined {
+  if (!first) return undefined;
+  if (second && Math.min(first.folded.length, second.folded.length) >= MIN_NAME_PART_LENGTH) {
+    const splitEntry = entriesByJoinedName.get(first.folded + second.stem);
+    if (splitEntry?.meaning.type === 'product') return { meaning: splitEntry.meaning, length: 2 };
+  }
+  const joinedEntry = entriesByJoinedName.get(first.stem);
+  return joinedEntry && { meaning: joinedEntry.meaning, length: 1 };
+}
+
 /** Finds the longest name at `startIndex`, passing over linking words and qualifiers inside it. */
-export function matchName(
-  tokens: Token[],
-  startIndex: number,
-): { meaning: Meaning; length: number } | undefined {
-  const joinedEntry = entriesByJoinedName.get(tokens[startIndex]?.stem ?? '');
-  let match = joinedEntry && { meaning: joinedEntry.meaning, length: 1 };
+export function matchName(tokens: Token[], startIndex: number): NameMatch | undefined {
+  let match = matchMisspacedName(tokens.slice(startIndex, startIndex + 2));
   let node = LEXICON_ROOT;
   for (const [offset, token] of tokens.slice(startIndex).entries()) {
     const child = node.children.get(token.stem);
     if (child) {
       node = child;
-      if (child.entry) match = { meaning: child.entry.meaning, length: offset + 1 };
+      if (child.entry && offset + 1 >= (match?.length ?? 0))
+        match = { meaning: child.entry.meaning, length: offset + 1 };
     } else if (offset === 0 || !(isLinkingWord(token) || isQualifier(token))) {
       break;
     }

@@ -14,6 +14,8 @@ const MAX_WORD_LENGTH = 40;
 // Matches an elided article ("d" of "d’œuf"), a word, or a mark that separates items or sentences.
 const TOKEN_PATTERN =
   /(?:[cdjlmnst]|qu)(?=')|[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:'\p{L}+)*|[,/&+.;!?\n]/gu;
+// The marks of "20.10.10" and "2,5 kg" end no sentence or item.
+const DIGIT_SEPARATOR_PATTERN = /(?<=\d)[.,/](?=\d)/g;
 const ATTACHED_UNIT_PATTERN = /\b(\d+)(kgs?|kilos?|l|litres?|sacs?|cv|cc|mm|f|fcfa|frs)\b/g;
 
 /** Singular words whose final s is no plural mark: "maïs" must not become the month "mai". */
@@ -57,6 +59,7 @@ export function tokenize(text: string): Token[] {
     .replace(/[’‘`´ʼ]/g, "'")
     .normalize('NFKC')
     .toLowerCase()
+    .replace(DIGIT_SEPARATOR_PATTERN, ' ')
     .replace(ATTACHED_UNIT_PATTERN, '$1 $2');
   return (normalizedText.match(TOKEN_PATTERN) ?? []).map(createToken);
 }

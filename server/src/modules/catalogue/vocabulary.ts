@@ -8,7 +8,10 @@ function splitNames(...lines: string[]): string[] {
 export const LINKING_WORDS = splitNames('de|d|du|des|à|au|aux|en|le|la|les|l|of|in|on|from');
 
 /** The products that follow these words are not the one on offer: "maïs pour provende". */
-export const PURPOSE_WORDS = splitNames('pour|avec|sans|contre|for|with|without|against');
+export const PURPOSE_WORDS = splitNames(
+  'pour|avec|sans|contre|nourri|nourris|nourrie|nourries',
+  'for|with|without|against|fed',
+);
 
 export const CONJUNCTIONS = splitNames('et|ou|and|or');
 
@@ -27,7 +30,7 @@ export const FILLER_WORDS = splitNames(
   'i|im|am|we|my|an|any|some|is|are|do|can|to|at|who|what|where|how much|has|have|get',
   'looking|want|wanted|need|needed|find|buy|buying|sell|selling|sale|seller|supplier|dealer',
   'price|cost|cheap|cheapest|affordable|good|best|nice|quality|well|very|wholesale|retail|bulk',
-  'available|please|pls|hello|near|nearby|around|town|Cameroon|bayam sellam|buyam sellam',
+  'available|please|pls|hello|near|nearby|around|town|Cameroon',
 );
 
 /** With a number before them, these state an amount, which a search ignores. */
@@ -36,10 +39,11 @@ export const CURRENCY_WORDS = splitNames('f|fr|frs|franc|fcfa|cfa|xaf');
 /** Each line holds the French and English forms of one property. Its first word is its id. */
 export const QUALIFIERS = [
   'fresh|freshly|frais|fraîche',
+  'new harvest|new season|nouvelle récolte|nouvelle saison',
   'dry|dried|sec|sèche|séchée',
   'smoked|fumé|fumée',
   'frozen|congelé|congelée|surgelé|surgelée',
-  'live|alive|vivant|vivante',
+  'live|alive|vivant|vivante|sur pied',
   'ripe|mûr|mûre',
   'sweet|doux|douce|sucré|sucrée',
   'white|blanc|blanche',
@@ -50,7 +54,10 @@ export const QUALIFIERS = [
   'purple|violet|violette',
   'big|large|gros|grosse|grand|grande',
   'giant|géant|géante',
+  'medium|moyen|moyenne',
   'small|petit|petite',
+  'size|calibre|taille',
+  'flesh|chair',
   'young|jeune',
   'adult|adulte',
   'old|spent|vieux|vieille|réformé|réformée',
@@ -61,7 +68,7 @@ export const QUALIFIERS = [
   'vaccinated|vacciné|vaccinée',
   'weaned|sevré|sevrée',
   'organic|bio|biologique|organique',
-  'natural|naturel|naturelle|pure|pur',
+  'natural|naturel|naturelle|pure|pur|antibiotic-free',
   'local|locale',
   'imported|importé|importée',
   'shelled|hulled|peeled|décortiqué|décortiquée|épluché|épluchée',
@@ -93,4 +100,14 @@ export const QUALIFIERS = [
   'day|jour',
   'week|semaine',
   'month|mois',
+  'delivery|delivered|livraison|livré|livrée',
+  'rent|rental|hire|location|louer',
+  'reseller|revendeur|revendeuse|bayam sellam|buyam sellam|buyam sell',
 ].map((line) => splitNames(line));
+
+export const TOWN_NICKNAMES: Record<string, string[]> = {
+  Bamenda: ['Bda', 'Abakwa'],
+  Douala: ['Dla'],
+  Ngaoundéré: ['Ndéré'],
+  Yaoundé: ['Ydé', 'Ongola'],
+};

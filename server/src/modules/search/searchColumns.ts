@@ -7,7 +7,7 @@ import { analyzeListing, type ListingText } from './listingTerms';
 import { formatTsvector } from './terms';
 
 /** Increase this after a code change that alters the result of buildSearchColumns. */
-const ANALYZER_REVISION = 1;
+const ANALYZER_REVISION = 2;
 
 /** Changes with any entry of the lexicon. A sweep reindexes listings of other versions. */
 export const INDEX_VERSION = createHash('sha256')
