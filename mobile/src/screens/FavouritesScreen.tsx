@@ -31,7 +31,11 @@ function FavouriteTile({ listing }: { listing: FavouriteListing }): ReactElement
   const isClosed = status === 'sold' || status === 'expired';
   return (
     <>
-      <ListingTile listing={listing} statusLabel={isClosed ? t(`alerts.${status}`) : undefined} />
+      <ListingTile
+        listing={listing}
+        badgePosition="bottom"
+        statusLabel={isClosed ? t(`alerts.${status}`) : undefined}
+      />
       <Corner>
         <HeartButton key={id} listingId={id} isFavourite />
       </Corner>

@@ -10,6 +10,7 @@ import { useFormat } from '../../hooks/format';
 import { resolveApiUrl } from '../../services/httpClient';
 import { Badge } from '../kit/Badge';
 import { TouchableCard } from '../kit/Card';
+import { Icon } from '../kit/Icon';
 import { Column, FlexColumn, Row } from '../kit/Layout';
 import { Photo } from '../kit/Photo';
 import { Text } from '../kit/Text';
@@ -35,31 +36,32 @@ interface ListingTileProps {
   listing: ListingCard;
   /** Marks a listing that is no longer for sale. */
   statusLabel?: string;
+  /** `bottom` leaves the top of the photo free for a button. */
+  badgePosition?: 'top' | 'bottom';
 }
 
 /** A listing in a two-column list. */
 export const ListingTile = memo(function ListingTile({
   listing,
   statusLabel,
+  badgePosition = 'top',
 }: ListingTileProps): ReactElement {
   const { t } = useTranslation();
-  const { formatXaf, formatUnit, formatAge } = useFormat();
+  const { formatInteger, formatUnit, formatAge } = useFormat();
   return (
     <Tile role="link" $padding="none" $gap="none" onPress={() => router.push(`/ad/${listing.id}`)}>
-      <Cover $justify="flex-end">
+      <Cover $justify={badgePosition === 'top' ? 'flex-start' : 'flex-end'}>
         <Photo uri={resolveApiUrl(listing.thumbnailUrl)} />
         <Column $align="flex-start" $gap="xs" $padding="sm">
           {statusLabel !== undefined && <Badge tone="danger" label={statusLabel} />}
           {listing.isPriority && <Badge tone="boost" icon={Zap} label={t('common.boosted')} />}
-          {listing.isRecommended && (
-            <Badge tone="solid" icon={BadgeCheck} label={t('common.recommended')} />
-          )}
         </Column>
       </Cover>
       <Details $gap="xs" $justify="space-between">
         <Column>
-          <Text variant="bodyStrong" color="accent" numberOfLines={2}>
-            {formatXaf(listing.priceXaf)}
+          <Text variant="bodyStrong" color="accent">
+            {/* Unlike formatXaf, this lets enlarged text wrap before the currency. */}
+            {`${formatInteger(listing.priceXaf)} FCFA`}
             <Text
               variant="caption"
               color="textSecondary"
@@ -68,6 +70,14 @@ export const ListingTile = memo(function ListingTile({
           <Text variant="small" numberOfLines={2}>
             {listing.title}
           </Text>
+          {listing.isRecommended && (
+            <Row $gap="xs">
+              <Icon icon={BadgeCheck} size={14} />
+              <Text variant="captionStrong" color="accent" numberOfLines={1}>
+                {t('common.recommended')}
+              </Text>
+            </Row>
+          )}
         </Column>
         <Row $gap="xs">
           <FlexColumn>

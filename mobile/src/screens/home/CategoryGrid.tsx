@@ -9,6 +9,7 @@ import Tractor from 'lucide-react-native/icons/tractor';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Card } from '../../components/kit/Card';
@@ -36,14 +37,17 @@ const CATEGORY_STYLES: Record<string, CategoryStyle> = {
   inputs: { icon: Sprout, tone: 'success' },
 };
 
+/** The window width, at a font scale of 1, that four columns need to keep each word whole. */
+const MIN_FOUR_COLUMN_WIDTH = 300;
+
 const Grid = styled(Card)`
   flex-direction: row;
   flex-wrap: wrap;
   padding: ${({ theme }) => `${theme.space.sm}px ${theme.space.xs}px`};
 `;
 
-const Cell = styled(Touchable)`
-  width: 25%;
+const Cell = styled(Touchable)<{ $columnCount: number }>`
+  width: ${({ $columnCount }) => Math.floor(100 / $columnCount)}%;
   align-items: center;
   gap: ${({ theme }) => theme.space.xs}px;
   padding: ${({ theme }) => theme.space.xs}px 2px;
@@ -55,8 +59,14 @@ function CategoryLink({
   icon = ShoppingBasket,
   tone = 'warning',
 }: CategoryStyle & { categoryId?: string; label: string }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? 4 : 3;
   return (
-    <Cell role="link" onPress={() => openSearch({ category: categoryId })}>
+    <Cell
+      $columnCount={columnCount}
+      role="link"
+      onPress={() => openSearch({ category: categoryId })}
+    >
       <IconDisc icon={icon} tone={tone} size={44} />
       <Text variant="captionStrong" align="center">
         {label}

@@ -16,6 +16,8 @@ import { NearestTownButton } from '../../components/NearestTownButton';
 import { preferencesStore } from '../../services/preferencesStore';
 
 const MIN_WIDTH_WITH_PIN = 360;
+/** Above this font scale, a region’s name would break inside a word. */
+const MAX_FONT_SCALE = 1.2;
 
 const Pill = styled(TouchableCard)`
   flex-direction: row;
@@ -28,7 +30,7 @@ const Pill = styled(TouchableCard)`
 
 export function RegionPicker({ region }: { region: Region | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const regionOptions = useRegionOptions();
   const [isOpen, setIsOpen] = useState(false);
   const label = regionOptions.find(({ value }) => value === region)?.label ?? t('search.cameroon');
@@ -45,8 +47,8 @@ export function RegionPicker({ region }: { region: Region | undefined }): ReactE
         aria-label={`${t('common.region')}, ${label}`}
         onPress={() => setIsOpen(true)}
       >
-        {width >= MIN_WIDTH_WITH_PIN && <Icon icon={MapPin} size={16} />}
-        <Text variant="label" numberOfLines={2}>
+        {width / fontScale >= MIN_WIDTH_WITH_PIN && <Icon icon={MapPin} size={16} />}
+        <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {label}
         </Text>
         <Icon icon={ChevronDown} size={16} color="textSecondary" />
