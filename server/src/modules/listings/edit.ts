@@ -38,7 +38,7 @@ async function applyContentChanges(
     next.title === previous.title &&
     next.categoryId === previous.categoryId &&
     isDeepStrictEqual(next.photos, previous.photos);
-  if (listing.isRecommended && !isSameProduct) {
+  if (!isSameProduct) {
     await enqueueJob(transaction, 'notify_partners_of_change', { listingId });
   }
 }
