@@ -5,7 +5,7 @@ const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const UNPRINTABLE_PATTERN =
   /(?![\n\t])[\p{Cc}\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/gu;
 
-export function cleanMultilineText(text: string): string {
+function cleanMultilineText(text: string): string {
   return text
     .replace(LINE_BREAK_PATTERN, '\n')
     .replace(UNPRINTABLE_PATTERN, '')

@@ -3,7 +3,7 @@ import { foldText } from './text';
 
 type UnitNames = readonly [singular: string, plural: string];
 
-export interface TradeUnit extends Localized<UnitNames> {
+interface TradeUnit extends Localized<UnitNames> {
   id: string;
   aliases?: readonly string[];
 }
