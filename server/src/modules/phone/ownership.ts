@@ -1,8 +1,8 @@
 import type { User } from '@luumo/contract/accounts';
 
 import type { AppContext } from '../../context';
-import { acquireAdvisoryLock } from '../../database/advisoryLock';
 import type { Transaction } from '../../database/connection';
+import { acquireMultiUserLock } from '../accounts/multiUserLock';
 import { getUser, lockActiveUser, lockUser } from '../accounts/users';
 import { createNotice } from '../notices/createNotice';
 
@@ -34,8 +34,7 @@ export function assignPhone(
   phone: string,
 ): Promise<User> {
   return database.transaction().execute(async (transaction) => {
-    // One lock for all numbers: two users who take each other's would otherwise deadlock.
-    await acquireAdvisoryLock(transaction, 'phone_assignment');
+    await acquireMultiUserLock(transaction);
     await lockActiveUser(transaction, userId);
     const previousOwner = await transaction
       .selectFrom('users')

@@ -6,6 +6,7 @@ import { enqueueJobs } from '../../jobs/queue';
 import { computeKeyedHash } from '../../keyedHash';
 import { getUserRoom } from '../../realtime/rooms';
 import { addDuration } from '../../time';
+import { acquireMultiUserLock } from '../accounts/multiUserLock';
 import { getUser, lockUser } from '../accounts/users';
 import { getBalance } from '../credits/ledger';
 import { eraseModerationData } from '../moderation/erasure';
@@ -87,6 +88,7 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
+    await acquireMultiUserLock(transaction);
     const status = await lockUser(transaction, userId);
     const { email, profiles } = await getUser(transaction, userId);
     const now = clock.now();
