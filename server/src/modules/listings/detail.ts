@@ -43,9 +43,11 @@ const selectListing = prepareQuery((database, bind: BindParameter<{ listingId: s
         eb
           .selectFrom('partnerLinks')
           .innerJoin('profiles as partners', 'partners.id', 'partnerLinks.partnerProfileId')
+          .innerJoin('users as partnerUsers', 'partnerUsers.id', 'partners.userId')
           .select(['partners.id', 'partners.name'])
           .whereRef('partnerLinks.listingId', '=', 'listings.id')
           .where('partnerLinks.status', '=', sql.lit('accepted'))
+          .where('partnerUsers.status', '=', sql.lit('active'))
           .orderBy('partnerLinks.createdAt'),
       ).as('partners'),
     ])
