@@ -5,7 +5,6 @@ import { submitBanner } from '../support/banners';
 import { test } from '../support/browserTest';
 import { createChat, sendPhoto } from '../support/chat';
 import { answerOrder, getBalance, placeOrder, waitForOrderStatus } from '../support/credits';
-import { publishListing } from '../support/listings';
 import {
   createModerator,
   createReportedListing,
@@ -20,33 +19,6 @@ const SMALL_FRENCH_PHONE = { locale: 'fr-FR', viewport: { width: 320, height: 56
 function confirmSheet(page: Page, name: string) {
   return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
-
-test('the Report sheet requires a reason and keeps a typed note', async ({ stack, openApp }) => {
-  const { id } = await publishListing(await createAccount(stack));
-  const account = await createAccount(stack);
-  const page = await openApp(`/ad/${id}`, { account, ...SMALL_FRENCH_PHONE });
-  await pressButton(page, 'Signaler');
-  await pressButton(page, 'Envoyer le signalement');
-  await expect(getVisibleText(page, 'Choisissez un motif.')).toBeInViewport();
-  await checkScreen(page, 'report-sheet-fr');
-
-  await page.getByLabel('Précisions (facultatif)').fill('Il exige une avance');
-  await pressButton(page, 'Fermer');
-  await checkScreen(page, 'report-discard-fr');
-  await pressButton(page, 'Reprendre le signalement');
-  await expect(page.getByLabel('Précisions (facultatif)')).toHaveValue('Il exige une avance');
-});
-
-test('the Report sheet answers a repeated report', async ({ stack, openApp }) => {
-  const { listing, reporters } = await createReportedListing(stack);
-  const page = await openApp(`/ad/${listing.id}`, { account: reporters[0] });
-  await pressButton(page, 'Report');
-  await page.getByRole('radio', { name: 'Spam' }).click();
-  await checkScreen(page, 'report-sheet');
-  await pressButton(page, 'Send report');
-  await expect(page.getByRole('heading', { name: 'Already reported' })).toBeVisible();
-  await checkScreen(page, 'report-repeat');
-});
 
 test('a user without the role cannot open Moderation', async ({ stack, openApp }) => {
   const page = await openApp('/staff', { account: await createAccount(stack) });

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { createAccount } from '../support/accounts';
 import { test } from '../support/browserTest';
 import { publishListing } from '../support/listings';
-import { createPendingLink, recommendListing } from '../support/partners';
+import { createPartner, createPendingLink, recommendListing } from '../support/partners';
 import { checkScreen, getVisibleText, pressButton } from '../support/screens';
 
 const SMALL_FRENCH_PHONE = { locale: 'fr-FR', viewport: { width: 320, height: 568 } };
@@ -67,4 +67,14 @@ test('asking the same partner twice is explained', async ({ stack, openApp }) =>
   await checkScreen(page, 'partners-request-fr');
   await pressButton(page, 'Payer et envoyer');
   await expect(page.getByRole('alert')).toContainText('Vous avez déjà sollicité ce partenaire');
+});
+
+test('the picker in Boost omits a partner who was already asked', async ({ stack, openApp }) => {
+  const { seller, partner, listing } = await createPendingLink(stack);
+  await createPartner(stack, { name: 'Union de la Lékié' });
+  const page = await openApp(`/ad/${listing.id}/boost`, { account: seller, ...SMALL_FRENCH_PHONE });
+  await page.getByRole('checkbox', { name: 'Recommandation d’un partenaire' }).click();
+  await expect(page.getByRole('dialog')).toContainText('Union de la Lékié');
+  await expect(page.getByRole('dialog')).not.toContainText(partner.profile.name);
+  await checkScreen(page, 'partners-picker-fr');
 });
