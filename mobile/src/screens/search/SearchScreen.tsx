@@ -8,7 +8,7 @@ import { styled } from 'styled-components/native';
 
 import { SaveSearchButton } from '../../components/alerts/SaveSearchButton';
 import { IconButton } from '../../components/kit/IconButton';
-import { Column, Row } from '../../components/kit/Layout';
+import { Column, FlexColumn, Row } from '../../components/kit/Layout';
 import { Screen } from '../../components/Screen';
 import { useFilterLabels } from '../../hooks/filterLabels';
 import { useRefetchOnFocus } from '../../hooks/refetchOnFocus';
@@ -73,7 +73,7 @@ export function SearchScreen(): ReactElement {
       return <RecentSearchList texts={recentTexts} onSelect={(q) => updateSearch({ q })} />;
     }
     return (
-      <>
+      <FlexColumn>
         <Toolbar $gap="xs">
           <CategoryChips
             value={query.category}
@@ -85,7 +85,7 @@ export function SearchScreen(): ReactElement {
           </ButtonRow>
         </Toolbar>
         <SearchResults key={JSON.stringify(query)} query={query} />
-      </>
+      </FlexColumn>
     );
   }
 
