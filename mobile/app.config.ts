@@ -24,6 +24,11 @@ const config: ExpoConfig = {
     googleServicesFile: GOOGLE_SERVICES_FILE,
     // A cloud backup would copy cached chats off the phone.
     allowBackup: false,
+    // The system photo picker needs no read access. Android 9's camera still needs write access.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -49,7 +54,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
-    ['expo-localization', { supportedLocales: ['fr', 'en'] }],
+    ['expo-localization', { supportedLocales: ['fr', 'en'], supportsRTL: false }],
+    ['expo-local-authentication', { faceIDPermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
