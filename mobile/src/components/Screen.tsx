@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 
+import { FormScrollView } from './kit/FormScrollView';
 import { Column, FlexColumn, Ground } from './kit/Layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -34,9 +35,9 @@ export function Screen({
     <Ground>
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
-        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" tabIndex={0}>
+        <FormScrollView ref={scrollRef} tabIndex={0}>
           <Content $gap="md">{children}</Content>
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <FlexColumn>{children}</FlexColumn>
       )}

@@ -37,7 +37,12 @@ export function ScreenHeader({
         {typeof title === 'string' ? (
           <>
             <Sprig size={48} top={-8} right={4} />
-            <Text variant={isTab ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+            <Text
+              variant={isTab ? 'title' : 'heading'}
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.2}
+            >
               {title}
             </Text>
           </>

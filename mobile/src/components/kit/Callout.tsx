@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 
+import { ALERT_PROPS } from './alertProps';
 import { Icon } from './Icon';
 import { FlexColumn, Row } from './Layout';
 import { Text } from './Text';
@@ -30,7 +31,7 @@ export function Callout({
 }: PropsWithChildren<CalloutProps>): ReactElement {
   const { foreground } = TONES[tone];
   return (
-    <Box $tone={tone} $gap="sm" $align="flex-start" role={tone === 'danger' ? 'alert' : undefined}>
+    <Box $tone={tone} $gap="sm" $align="flex-start" {...(tone === 'danger' && ALERT_PROPS)}>
       <Icon icon={icon} color={foreground} />
       <FlexColumn $gap="xs">
         {title !== undefined && (

@@ -50,7 +50,7 @@ export function Chip({
       {...props}
     >
       {icon && <Icon icon={icon} size={18} color={isSelected ? color : 'accent'} />}
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} align="center">
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}

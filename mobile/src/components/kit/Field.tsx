@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { css } from 'styled-components/native';
 
 import type { ColorRole } from '../../theme/theme';
+import { ALERT_PROPS } from './alertProps';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -40,13 +41,11 @@ export function Field({
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
       {note !== undefined && (
-        <Text
-          variant="small"
-          color={error ? 'danger' : 'textSecondary'}
-          role={error ? 'alert' : undefined}
-        >
-          {note}
-        </Text>
+        <Column accessible {...(error !== undefined && ALERT_PROPS)}>
+          <Text variant="small" color={error ? 'danger' : 'textSecondary'}>
+            {note}
+          </Text>
+        </Column>
       )}
     </Column>
   );

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import type { ColorRole } from '../../theme/theme';
@@ -39,11 +38,6 @@ export function SelectField<Value extends string>({
   const selectedLabel = options.find((option) => option.value === value)?.label ?? value;
   const text = selectedLabel || (placeholder ?? t('common.choose'));
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function handleChange(selectedValue: Value): void {
     setIsOpen(false);
     onChange(selectedValue);
@@ -54,7 +48,7 @@ export function SelectField<Value extends string>({
       <Box
         $edge={error ? 'danger' : 'fieldEdge'}
         aria-label={`${label}, ${text}`}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       >
         {icon && <Icon icon={icon} color="textSecondary" />}
         <FlexColumn>

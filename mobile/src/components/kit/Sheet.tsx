@@ -1,10 +1,18 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Column, FlexColumn, Row } from './Layout';
 import { Text } from './Text';
@@ -49,9 +57,19 @@ export function Sheet({
   footer,
   isTall = false,
   children,
-}: PropsWithChildren<SheetProps>): ReactElement {
+}: PropsWithChildren<SheetProps>): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
+  const [wasScreenFocused] = useState(isScreenFocused);
+
+  // `KeyboardAvoidingView` ignores a keyboard that is already open when it mounts.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
+  // A modal covers every screen, so it hides while a link or a push has opened another one.
+  if (wasScreenFocused && !isScreenFocused) return null;
   return (
     <Modal
       transparent
@@ -60,7 +78,12 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard may cover the padding that clears the system bar.
+        keyboardVerticalOffset={-insets.bottom}
+        style={StyleSheet.absoluteFill}
+      >
         <Scrim $topInset={insets.top} $align="center" $justify="flex-end">
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           <Panel $bottomInset={insets.bottom} $isTall={isTall}>
@@ -70,9 +93,9 @@ export function Sheet({
               </Text>
               <IconButton icon={X} variant="plain" label={t('common.close')} onPress={onClose} />
             </TitleRow>
-            <ScrollView keyboardShouldPersistTaps="handled">
+            <FormScrollView>
               <Body $gap="md">{children}</Body>
-            </ScrollView>
+            </FormScrollView>
             {footer && <Body $gap="sm">{footer}</Body>}
           </Panel>
         </Scrim>

@@ -1,4 +1,4 @@
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { Platform, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -6,11 +6,17 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   onPress: () => void;
 }
 
+// On Android `selectionAsync` runs the vibration motor, whatever the touch feedback setting.
+function playHapticTick(): void {
+  if (Platform.OS === 'android') void performAndroidHapticsAsync(AndroidHaptics.Virtual_Key);
+  else if (Platform.OS === 'ios') void selectionAsync();
+}
+
 /** The base of every control: a button role, press feedback and a haptic tick. */
 export const Touchable = styled.Pressable.attrs(({ role = 'button', onPress }) => ({
   role,
   onPress: (event: GestureResponderEvent) => {
-    if (Platform.OS !== 'web') void selectionAsync();
+    playHapticTick();
     onPress?.(event);
   },
 }))`
