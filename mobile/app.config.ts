@@ -5,9 +5,10 @@ import englishTexts from './locales/en.json';
 const APPLICATION_ID = 'cm.luumo.app';
 const BRAND_COLOR = '#2E7D32';
 
-const { EXPO_PUBLIC_API_URL, GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE } = process.env;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const mapKey = process.env.GOOGLE_MAPS_API_KEY;
 // The server's domain is the passkeys' relying party and the host of shared links.
-const serverHosts = EXPO_PUBLIC_API_URL ? [new URL(EXPO_PUBLIC_API_URL).hostname] : [];
+const serverHosts = apiUrl ? [new URL(apiUrl).hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Luumo',
@@ -21,7 +22,7 @@ const config: ExpoConfig = {
   locales: { en: './locales/en.json', fr: './locales/fr.json' },
   android: {
     package: APPLICATION_ID,
-    googleServicesFile: GOOGLE_SERVICES_FILE,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A cloud backup would copy cached chats off the phone.
     allowBackup: false,
     // The system photo picker needs no read access. Android 9's camera still needs write access.
@@ -50,7 +51,7 @@ const config: ExpoConfig = {
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND_COLOR },
-  extra: { hasAndroidMapKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  extra: { hasAndroidMapKey: Boolean(mapKey) },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
@@ -82,7 +83,7 @@ const config: ExpoConfig = {
       'expo-notifications',
       { defaultChannel: 'notices', icon: './assets/notification-icon.png', color: BRAND_COLOR },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapKey }],
   ],
 };
 
