@@ -66,7 +66,7 @@ const buyBoost: Action = async (client, { account: { token }, listingId }) => {
   );
 };
 
-const chatByHttp: Action = async (client, { account: { token }, conversationId }) => {
+export const chatByHttp: Action = async (client, { account: { token }, conversationId }) => {
   await sendWrite(client, 'messages', (url, id) =>
     createApiClient(url, token).post('/messages', { id, conversationId, kind: 'text', body: id }),
   );

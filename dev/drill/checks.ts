@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 
 import type { User } from '@luumo/contract/accounts';
-import type { Message } from '@luumo/contract/chat';
 import type { Timestamp } from '@luumo/contract/common';
 import { getMediaPath, IMAGE_VARIANTS } from '@luumo/contract/media';
 import sharp from 'sharp';
 
 import { createApiClient } from '../apiClient';
 import { waitUntil } from '../waitUntil';
-import { sendSocketMessage, withSocket, type Journal } from './client';
+import { chatByHttp } from './actions';
+import { sendWithRetry, withSocket, type Journal } from './client';
 import { getInstance, type Deployment } from './deployment';
 import type { Trader } from './traders';
 
@@ -17,28 +16,25 @@ import type { Trader } from './traders';
 export async function checkDelivery(
   deployment: Deployment,
   journal: Journal,
-  { account, seller, conversationId }: Trader,
+  trader: Trader,
 ): Promise<void> {
+  const { user, token } = trader.seller;
   const countPushes = (): number =>
-    deployment.standIns.pushes.filter(({ tokens }) => tokens.includes(seller.user.id)).length;
+    deployment.standIns.pushes.filter(({ tokens }) => tokens.includes(user.id)).length;
 
   for (const [index, { url }] of deployment.instances.entries()) {
+    const sender = { instanceIndex: index + 1, deployment, journal };
     const pushCount = countPushes();
-    let isDelivered = false;
     // An instance that missed broadcasts closes its sockets, and the check then starts again.
-    await waitUntil(`a socket on instance ${index} stays connected`, async () => {
-      await withSocket(url, seller.token, async (socket) => {
-        const message = { id: randomUUID(), conversationId, kind: 'text', body: 'Bonjour' };
-        socket.on('message:new', ({ id }: Message) => (isDelivered ||= id === message.id));
-        await sendSocketMessage(getInstance(deployment, index + 1).url, account.token, message);
-        journal.acknowledgedIds.messages.push(message.id);
-        await waitUntil(
-          `the message reaches instance ${index}`,
-          () => isDelivered || socket.disconnected,
-        );
-      });
-      return isDelivered;
-    });
+    await sendWithRetry(sender, () =>
+      withSocket(url, token, async (socket) => {
+        let isDelivered = false;
+        socket.on('message:new', () => (isDelivered = true));
+        await chatByHttp(sender, trader);
+        await waitUntil('the message arrives', () => isDelivered || socket.disconnected);
+        assert.ok(isDelivered, `The socket on instance ${index} closed`);
+      }),
+    );
     await waitUntil('the message is pushed', () => countPushes() > pushCount);
   }
 }

@@ -72,6 +72,12 @@ export async function runMemoryDrill(deployment: Deployment): Promise<void> {
       ['upload_too_many_pixels'],
     ),
     buildUploadBurst(
+      'AVIFs of 5 megapixels',
+      12,
+      await createPlainImage(2500, 2000).avif({ effort: 0 }).toBuffer(),
+      ['upload_too_many_pixels'],
+    ),
+    buildUploadBurst(
       'photos of 1600 pixels',
       12,
       await createNoiseSquare(200).resize(MAX_PHOTO_SIDE_PIXELS).jpeg().toBuffer(),

@@ -12,6 +12,8 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
 const JPEG_QUALITIES = [80, 65, 50, 35, 20, 10, 5];
 const PREVIEW_SIDE_PIXELS = 800;
 const HEADER_BYTES = 64;
+// The AVIF decoder holds about 18 bytes a pixel, which is over 1 GB at MAX_UPLOAD_PIXELS.
+const MAX_AVIF_PIXELS = 4_000_000;
 
 // Each upload is decoded once, so the operation cache would only hold memory.
 sharp.cache(false);
@@ -31,11 +33,13 @@ async function readPixelCount(filePath: string): Promise<number> {
   if (isHeic(header)) throw new AppError('upload_heic');
   const { format, width, height } = await sharp(filePath, { limitInputPixels: false }).metadata();
   if (!ACCEPTED_FORMATS.includes(format)) throw new AppError('upload_not_image');
-  if (width * height > MAX_UPLOAD_PIXELS) throw new AppError('upload_too_many_pixels');
+  const maxPixels = format === 'heif' ? MAX_AVIF_PIXELS : MAX_UPLOAD_PIXELS;
+  if (width * height > maxPixels) throw new AppError('upload_too_many_pixels');
   return width * height;
 }
 
-async function decodeImage(filePath: string): Promise<Sharp> {
+/** Returns a function that opens the decoded pixels, which `Sharp.clone` would copy each time. */
+async function decodeImage(filePath: string): Promise<() => Sharp> {
   // Phone cameras write JPEGs that raise harmless decoder warnings.
   const { data, info } = await sharp(filePath, { failOn: 'error' })
     .autoOrient()
@@ -47,12 +51,13 @@ async function decodeImage(filePath: string): Promise<Sharp> {
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+  const { width, height, channels } = info;
+  return () => sharp(data, { raw: { width, height, channels } });
 }
 
-async function encodeFullImage(image: Sharp): Promise<Buffer> {
+async function encodeFullImage(openImage: () => Sharp): Promise<Buffer> {
   for (const quality of JPEG_QUALITIES) {
-    const content = await image.clone().jpeg({ quality, progressive: true }).toBuffer();
+    const content = await openImage().jpeg({ quality, progressive: true }).toBuffer();
     if (content.length <= MAX_PHOTO_BYTES) return content;
   }
   throw new AppError('upload_not_image');
@@ -60,15 +65,14 @@ async function encodeFullImage(image: Sharp): Promise<Buffer> {
 
 /** Every variant is encoded from raw pixels, so no metadata of the upload survives. */
 async function encodeVariants(filePath: string): Promise<Record<ImageVariant, Buffer>> {
-  const image = await decodeImage(filePath).catch(throwNotImage);
+  const openImage = await decodeImage(filePath).catch(throwNotImage);
   const [full, preview, thumbnail] = await Promise.all([
-    encodeFullImage(image),
-    image
-      .clone()
+    encodeFullImage(openImage),
+    openImage()
       .resize(PREVIEW_SIDE_PIXELS, PREVIEW_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
       .webp({ quality: 60, effort: 2 })
       .toBuffer(),
-    image.clone().resize(320, 240).webp({ quality: 50 }).toBuffer(),
+    openImage().resize(320, 240).webp({ quality: 50 }).toBuffer(),
   ]);
   return { 'full.jpg': full, 'preview.webp': preview, 'thumbnail.webp': thumbnail };
 }
