@@ -15,6 +15,7 @@ import {
   fetchUnreadMessageCount,
   startConversation,
 } from '../services/chat/conversations';
+import { cacheEmptyThread } from '../services/chat/threadCache';
 import { useSocketId } from './chatSync';
 import { getPagedItems, type PagedQuery } from './paging';
 import { useUser } from './session';
@@ -79,5 +80,5 @@ export function useHasConversation(listingId: string, isEnabled: boolean): boole
 
 /** Takes a listing id, and gives the user's new or existing conversation about it. */
 export function useStartConversation(): UseMutationResult<Conversation, Error, string> {
-  return useMutation({ mutationFn: startConversation });
+  return useMutation({ mutationFn: startConversation, onSuccess: cacheEmptyThread });
 }

@@ -52,6 +52,7 @@ export const chat = {
   askDelivery: { fr: 'Pouvez-vous livrer ?', en: 'Can you deliver?' },
   askQuantity: { fr: 'Quelle quantité avez-vous ?', en: 'How much do you have?' },
   message: { fr: 'Votre message', en: 'Your message' },
+  messagePlaceholder: { fr: 'Message', en: 'Message' },
   send: { fr: 'Envoyer', en: 'Send' },
   photo: { fr: 'Photo', en: 'Photo' },
   sendPhoto: { fr: 'Envoyer une photo', en: 'Send a photo' },
@@ -62,8 +63,8 @@ export const chat = {
   notSent: { fr: 'Non envoyé — touchez pour réessayer', en: 'Not sent — tap to retry' },
   discard: { fr: 'Supprimer le message non envoyé', en: 'Delete the unsent message' },
   discardBody: {
-    fr: 'Ce message sera effacé de votre téléphone.',
-    en: 'This message will be removed from your phone.',
+    fr: 'Ce message sera effacé de votre téléphone. S’il est parti juste avant une coupure du réseau, il réapparaîtra.',
+    en: 'This message will be removed from your phone. If it got through just before the network dropped, it will reappear.',
   },
   removedMessage: { fr: 'Message supprimé', en: 'Message removed' },
 

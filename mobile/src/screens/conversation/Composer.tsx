@@ -64,7 +64,7 @@ export function Composer({ thread, onOffer }: ComposerProps): ReactElement {
           <TextField
             label={t('chat.message')}
             isLabelHidden
-            placeholder={t('chat.message')}
+            placeholder={t('chat.messagePlaceholder')}
             multiline
             numberOfLines={FIELD_LINE_COUNT}
             value={draft}

@@ -11,7 +11,7 @@ import { Button } from '../../components/kit/Button';
 import { Callout } from '../../components/kit/Callout';
 import { Card } from '../../components/kit/Card';
 import { IconDisc } from '../../components/kit/IconDisc';
-import { Divider, FlexColumn, Row } from '../../components/kit/Layout';
+import { Column, Divider, Row } from '../../components/kit/Layout';
 import { Text } from '../../components/kit/Text';
 import { useIsOnline } from '../../hooks/connectivity';
 import { useSellerNumber } from '../../hooks/sellerContact';
@@ -60,19 +60,19 @@ export function DealCard({
   const isBuyer = counterpart.isSeller;
   return (
     <Card>
-      <Row $gap="md">
-        <IconDisc icon={Handshake} tone="solid" size={48} />
-        <FlexColumn>
-          <Text variant="label">{t('chat.dealAgreed')}</Text>
-          <Text variant="heading" color="accent">
-            {total}
-          </Text>
-          <Text variant="small" color="textSecondary">{`${quantity} × ${price}`}</Text>
-        </FlexColumn>
+      <Row $gap="sm">
+        <IconDisc icon={Handshake} tone="solid" size={32} />
+        <Text variant="bodyStrong">{t('chat.dealAgreed')}</Text>
       </Row>
+      <Column>
+        <Text variant="heading" color="accent">
+          {total}
+        </Text>
+        <Text variant="small" color="textSecondary">{`${quantity} × ${price}`}</Text>
+      </Column>
       {/* No one is guided to pay a seller who has since been hidden, suspended or blocked. */}
       {listing && !readOnlyReason && (
-        <>
+        <Column $gap="sm">
           <Divider />
           <Text variant="small">{t(isBuyer ? 'chat.howToPay' : 'chat.howToBePaid')}</Text>
           {counterpart.canCall && <SellerNumber listingId={listing.id} />}
@@ -82,7 +82,7 @@ export function DealCard({
             tone="warning"
             text={t(isBuyer ? 'chat.payOnDelivery' : 'chat.checkBalance')}
           />
-        </>
+        </Column>
       )}
     </Card>
   );

@@ -45,7 +45,7 @@ export function OfferSheet({
       onClose={onClose}
       footer={
         <>
-          <Row $gap="sm" $justify="space-between" aria-live="polite">
+          <Row $gap="sm" $justify="space-between" $wrap aria-live="polite">
             <Text color="textSecondary">{t('chat.total')}</Text>
             <Text variant="heading" color="accent">
               {terms ? formatXaf(getOfferTotal(terms)) : '—'}

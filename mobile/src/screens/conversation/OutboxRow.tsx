@@ -17,8 +17,10 @@ import { removeOutboxEntry, type OutboxEntry } from '../../services/chat/outboxS
 import { Bubble, PhotoFrame } from './Bubble';
 import { OfferSummary } from './OfferSummary';
 
+// Not dimmed when disabled, since the message must stay readable offline.
 const RetryArea = styled(Touchable)`
   flex: 1;
+  opacity: 1;
   gap: ${({ theme }) => theme.space.xs}px;
 `;
 

@@ -33,6 +33,13 @@ function getThread(conversationId: string): Thread | undefined {
   return queryClient.getQueryData(getThreadKey(conversationId));
 }
 
+/** Lets the buyer start writing before the first fetch of a new conversation ends. */
+export function cacheEmptyThread(conversation: Conversation): void {
+  if (conversation.lastMessage || getThread(conversation.id)) return;
+  const thread: Thread = { conversation, messages: [], socketId: null };
+  queryClient.setQueryData(getThreadKey(conversation.id), thread);
+}
+
 function updateThread(conversationId: string, update: (thread: Thread) => Partial<Thread>): void {
   queryClient.setQueryData<Thread>(
     getThreadKey(conversationId),
