@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,6 +38,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
       aria-label={t('listing.photos')}
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <Backdrop $topInset={insets.top} $bottomInset={insets.bottom}>
         <Row $justify="flex-end" $padding="sm">
           <IconButton icon={X} variant="overlay" label={t('common.close')} onPress={onClose} />
