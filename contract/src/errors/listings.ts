@@ -11,7 +11,7 @@ export const LISTING_ERRORS = {
   upload_not_found: [400, 'A storage key is not an upload of this account.'],
   upload_missing_file: [400, 'The request must be multipart with one part named file.'],
   upload_too_large: [413, 'The upload exceeds 15 MB.'],
-  upload_too_many_pixels: [413, 'The image exceeds 60 megapixels.'],
+  upload_too_many_pixels: [413, 'The image exceeds 60 megapixels, or 4 for AVIF.'],
   upload_not_image: [400, 'The file is not a complete JPEG, PNG, WebP, AVIF or GIF image.'],
   upload_heic: [
     400,
