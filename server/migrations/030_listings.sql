@@ -44,7 +44,7 @@ CREATE TABLE listings (
   cover_key text NOT NULL DEFAULT '',
   is_recommended boolean NOT NULL DEFAULT false,
   owner_suspended boolean NOT NULL DEFAULT false,
-  -- Derived from the content by modules/search/searchColumns.ts.
+  -- Derived from the content by modules/indexing/searchColumns.ts.
   search_terms tsvector NOT NULL DEFAULT '',
   product_ids text[] NOT NULL DEFAULT '{}',
   price_group text COLLATE "C",

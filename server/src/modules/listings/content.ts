@@ -4,8 +4,8 @@ import { findTown, roundCoordinate } from '@luumo/contract/towns';
 import type { Transaction } from '../../database/connection';
 import { createFieldError } from '../../errors';
 import { assertOwnUploads, setAttachments } from '../media/attachments';
-import { projectCoordinates } from '../search/mapProjection';
-import { buildSearchColumns } from '../search/searchColumns';
+import { projectCoordinates } from '../indexing/mapProjection';
+import { buildSearchColumns } from '../indexing/searchColumns';
 
 export async function getPhotoKeys(transaction: Transaction, listingId: string): Promise<string[]> {
   const photos = await transaction

@@ -6,7 +6,7 @@ import { hasKinds, isKindOf } from '../catalogue/products';
 import { getProductRoles, getProducts, type ProductRoles } from '../catalogue/subjects';
 import { formatTokens, tokenize, type Token } from '../catalogue/tokens';
 import type { ResolvedWords } from './queryWords';
-import { createFacetTerm, type Clause } from './terms';
+import { createFacetTerm, type Clause } from '../indexing/terms';
 
 /** A listing matches if it offers one of `productIds`, when there are any, and meets every clause. */
 export interface Keywords {

@@ -2,7 +2,7 @@ import { findCompletions, type Completion } from '../catalogue/completion';
 import { isContentWord, parseShortText } from '../catalogue/phrases';
 import { findCorrections } from '../catalogue/spelling';
 import type { Token } from '../catalogue/tokens';
-import { createPrefixTerm, type Term } from './terms';
+import { createPrefixTerm, type Term } from '../indexing/terms';
 
 const MIN_PREFIX_LENGTH = 3;
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { AppContext } from '../../context';
 import type { Transaction } from '../../database/connection';
-import { buildSearchColumns, INDEX_VERSION } from './searchColumns';
+import { buildSearchColumns, INDEX_VERSION } from '../indexing/searchColumns';
 
 const BATCH_SIZE = 100;
 /** Bounds one sweep, so that the other sweeps keep their schedule during a large reindex. */

@@ -5,10 +5,10 @@ import type { SearchFilters } from '@luumo/contract/search';
 import type { AppContext } from '../../context';
 import type { Row } from '../../database/connection';
 import { getAllClauses } from './keywords';
-import { analyzeListing } from './listingTerms';
+import { analyzeListing } from '../indexing/listingTerms';
 import { getDefaultParse, parseSearchText } from './searchText';
 import { findListedTerms } from './sql/listedTerms';
-import { matchesClauses, type Term } from './terms';
+import { matchesClauses, type Term } from '../indexing/terms';
 
 type StoredFilters = { [Name in keyof SearchFilters]?: SearchFilters[Name] | null };
 

@@ -5,12 +5,12 @@ import { buildPage } from '../../database/pagination';
 import { createFieldError } from '../../errors';
 import { buildListingCard } from '../listings/cards';
 import { getAllClauses, type Keywords } from './keywords';
-import { projectCoordinates } from './mapProjection';
+import { projectCoordinates } from '../indexing/mapProjection';
 import { getCursorKey, parseSearchCursor, type SearchCursor } from './searchCursor';
 import { getDefaultParse, parseSearchText, type ParsedText } from './searchText';
 import { findListedTerms } from './sql/listedTerms';
 import { selectPageRows } from './sql/pageRows';
-import { createFacetTerm, formatTsquery, type Term } from './terms';
+import { createFacetTerm, formatTsquery, type Term } from '../indexing/terms';
 
 const NO_KEYWORDS: Keywords = { productIds: [], clauses: [], text: '' };
 const EMPTY_PAGE: SearchPage = { items: [], nextCursor: null, correctedQuery: null };

@@ -2,7 +2,7 @@ import { normalizeSpelling } from '../catalogue/spelling';
 import { tokenize } from '../catalogue/tokens';
 import { buildKeywords, buildRelaxedKeywords, type Keywords } from './keywords';
 import { getUncertainTerms, resolveWords } from './queryWords';
-import type { Term } from './terms';
+import type { Term } from '../indexing/terms';
 
 export interface ParsedText {
   keywords: Keywords;

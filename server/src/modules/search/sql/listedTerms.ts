@@ -4,7 +4,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { AppContext } from '../../../context';
 import { prepareQuery, type BindParameter } from '../../../database/preparedQuery';
 import { isPubliclyListed } from '../../listings/visibility';
-import { formatTsquery, type Term } from '../terms';
+import { formatTsquery, type Term } from '../../indexing/terms';
 
 /**
  * MATERIALIZED keeps the GIN plan: for a bare EXISTS the planner expects an early match and scans
