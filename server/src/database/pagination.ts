@@ -1,5 +1,5 @@
 import { PAGE_SIZE, type Page } from '@luumo/contract/common';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 
 import { AppError } from '../errors';
@@ -31,22 +31,30 @@ export function buildPage<Item>(
 // PostgreSQL has no year 0, which ISO 8601 allows.
 const timestampKeySchema = z.tuple([z.iso.datetime().regex(/^[1-9]/), z.uuid()]);
 
-type KeysetCondition = (
+type QueryModifier = <Tables, Table extends keyof Tables, Output>(
+  query: SelectQueryBuilder<Tables, Table, Output>,
+) => SelectQueryBuilder<Tables, Table, Output>;
+
+/** For `$call`: orders by a timestamp and an id, and limits the query to the page after `cursor`. */
+type Paginator = (
   timestampColumn: string,
   idColumn: string,
   cursor: string | undefined,
-) => Expression<SqlBool>;
+) => QueryModifier;
 
-function createKeysetCondition(operator: '<' | '>'): KeysetCondition {
-  return (timestampColumn, idColumn, cursor) => {
-    if (!cursor) return sql.lit(true);
-    const [timestamp, id] = decodeCursor(cursor, timestampKeySchema);
-    return sql`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)}) ${sql.raw(operator)} (${timestamp}, ${id})`;
+function createPaginator(direction: 'asc' | 'desc'): Paginator {
+  const operator = sql.raw(direction === 'asc' ? '>' : '<');
+  return (timestampColumn, idColumn, cursor) => (query) => {
+    const columns = [sql.ref(timestampColumn), sql.ref(idColumn)] as const;
+    const firstPage = query
+      .orderBy(columns[0], direction)
+      .orderBy(columns[1], direction)
+      .limit(PAGE_ROW_LIMIT);
+    if (!cursor) return firstPage;
+    const key = decodeCursor(cursor, timestampKeySchema);
+    return firstPage.where(sql<boolean>`(${sql.join(columns)}) ${operator} (${sql.join(key)})`);
   };
 }
 
-/** For a list ordered by a timestamp and then an id, both descending. */
-export const isOlderThanCursor = createKeysetCondition('<');
-
-/** For a list ordered by a timestamp and then an id, both ascending. */
-export const isNewerThanCursor = createKeysetCondition('>');
+export const pageNewestFirst = createPaginator('desc');
+export const pageOldestFirst = createPaginator('asc');

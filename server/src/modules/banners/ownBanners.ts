@@ -4,7 +4,7 @@ import { getMediaPath } from '@luumo/contract/media';
 
 import type { AppContext } from '../../context';
 import type { Row } from '../../database/connection';
-import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { AppError } from '../../errors';
 import { getActiveProfile } from '../accounts/profiles';
 
@@ -44,10 +44,7 @@ export async function listOwnBanners(
     .selectFrom('banners')
     .selectAll()
     .where('profileId', '=', profile.id)
-    .where(isOlderThanCursor('createdAt', 'id', cursor))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageNewestFirst('createdAt', 'id', cursor))
     .execute();
   return buildPage(
     rows.map((row) => buildBanner(row, now)),

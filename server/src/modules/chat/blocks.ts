@@ -4,7 +4,7 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
-import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { getParticipants, type ConversationRestrictions } from './participation';
 
 /** The error code of a block between two users, or null. The user's own block takes precedence. */
@@ -72,10 +72,7 @@ export async function listBlockedUsers(
     ])
     .where('blockerUserId', '=', userId)
     .where('users.status', '<>', 'deleted')
-    .where(isOlderThanCursor('blocks.createdAt', 'blocks.blockedUserId', cursor))
-    .orderBy('blocks.createdAt', 'desc')
-    .orderBy('blocks.blockedUserId', 'desc')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageNewestFirst('blocks.createdAt', 'blocks.blockedUserId', cursor))
     .execute();
   return buildPage(rows, ({ blockedAt, id }) => [blockedAt, id]);
 }

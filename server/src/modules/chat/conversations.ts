@@ -6,7 +6,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { AppContext } from '../../context';
 import type { Row } from '../../database/connection';
-import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { prepareQuery } from '../../database/preparedQuery';
 import { AppError } from '../../errors';
 import { getEffectiveStatus, isPubliclyViewable } from '../listings/visibility';
@@ -163,10 +163,7 @@ export async function listConversations(
     .select(['conversationId', 'lastActivityAt'])
     .where('userId', '=', userId)
     .where('lastActivityAt', 'is not', null)
-    .where(isOlderThanCursor('lastActivityAt', 'conversationId', cursor))
-    .orderBy('lastActivityAt', 'desc')
-    .orderBy('conversationId', 'desc')
-    .limit(PAGE_ROW_LIMIT);
+    .$call(pageNewestFirst('lastActivityAt', 'conversationId', cursor));
   if (listingId) {
     query = query.where('conversationId', 'in', (eb) =>
       eb.selectFrom('conversations').select('id').where('listingId', '=', listingId),

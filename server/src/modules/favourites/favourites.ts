@@ -2,7 +2,7 @@ import type { Page } from '@luumo/contract/common';
 import type { FavouriteListing, FavouriteState } from '@luumo/contract/favourites';
 
 import type { AppContext } from '../../context';
-import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { AppError } from '../../errors';
 import { lockActiveUser } from '../accounts/users';
 import { buildListingCard, CARD_COLUMNS } from '../listings/cards';
@@ -69,10 +69,7 @@ export async function listFavourites(
     .where('favourites.userId', '=', userId)
     .where('listings.status', '<>', 'hidden')
     .where('listings.ownerSuspended', '=', false)
-    .where(isOlderThanCursor('favourites.createdAt', 'favourites.listingId', cursor))
-    .orderBy('favourites.createdAt', 'desc')
-    .orderBy('favourites.listingId', 'desc')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageNewestFirst('favourites.createdAt', 'favourites.listingId', cursor))
     .execute();
 
   const now = clock.now();

@@ -3,7 +3,7 @@ import type { OwnListing, OwnListingsQuery } from '@luumo/contract/listings';
 
 import type { AppContext } from '../../context';
 import type { Row, Transaction } from '../../database/connection';
-import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { AppError } from '../../errors';
 import { buildListingCard, CARD_COLUMNS } from './cards';
 import { getEffectiveStatus, isPubliclyViewable } from './visibility';
@@ -78,10 +78,7 @@ export async function listOwnListings(
         ? isInActiveGroup
         : eb.not(isInActiveGroup).and('status', '<>', 'draft');
     })
-    .where(isOlderThanCursor('createdAt', 'id', cursor))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageNewestFirst('createdAt', 'id', cursor))
     .execute();
 
   const listings = rows.map((row) => ({

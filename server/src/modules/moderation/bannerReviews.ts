@@ -2,7 +2,7 @@ import type { Page } from '@luumo/contract/common';
 import { getMediaPath } from '@luumo/contract/media';
 import type { BannerDecision, PendingBanner } from '@luumo/contract/staffReviews';
 
-import { buildPage, isNewerThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageOldestFirst } from '../../database/pagination';
 import { AppError } from '../../errors';
 import { approveBanner, rejectBanner } from '../banners/review';
 import { runStaffAction, type StaffContext } from './staffActions';
@@ -19,10 +19,7 @@ export async function listPendingBanners(
     .select('profiles.name as advertiserName')
     .where('status', '=', 'pending_review')
     .where('reviewDeadline', '>', clock.now())
-    .where(isNewerThanCursor('banners.createdAt', 'banners.id', cursor))
-    .orderBy('banners.createdAt')
-    .orderBy('banners.id')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageOldestFirst('banners.createdAt', 'banners.id', cursor))
     .execute();
   const banners = rows.map((row) => ({
     ...row,

@@ -2,7 +2,7 @@ import type { Page } from '@luumo/contract/common';
 import { SANCTION_KINDS, type HistoryQuery, type StaffAction } from '@luumo/contract/moderation';
 
 import type { Database } from '../../database/connection';
-import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { isReporterOfCase } from './ownCase';
 
 export async function listStaffActions(
@@ -32,10 +32,7 @@ export async function listStaffActions(
     .$if(filter === 'in_force', (query) =>
       query.where('staffActions.kind', 'in', SANCTION_KINDS).where('undoneAt', 'is', null),
     )
-    .where(isOlderThanCursor('staffActions.createdAt', 'staffActions.id', cursor))
-    .orderBy('staffActions.createdAt', 'desc')
-    .orderBy('staffActions.id', 'desc')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageNewestFirst('staffActions.createdAt', 'staffActions.id', cursor))
     .execute();
 
   const actions = rows.map((row) => {

@@ -6,7 +6,7 @@ import type {
 } from '@luumo/contract/staffReviews';
 
 import type { Database, Transaction } from '../../database/connection';
-import { buildPage, isNewerThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageOldestFirst } from '../../database/pagination';
 import { AppError } from '../../errors';
 import { buildProfile } from '../accounts/profiles';
 import {
@@ -40,10 +40,7 @@ export async function listBusinesses(
         ? eb('partnerApplications.status', '=', 'pending')
         : eb('profiles.id', 'in', eb.selectFrom('partnerDirectory').select('profileId')),
     )
-    .where(isNewerThanCursor(sortColumn, 'profiles.id', cursor))
-    .orderBy(sortColumn)
-    .orderBy('profiles.id')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageOldestFirst(sortColumn, 'profiles.id', cursor))
     .execute();
   const businesses = rows.map(({ phone, status, ...row }) => ({
     ...row,

@@ -4,7 +4,7 @@ import type { OrderLookupQuery, StaffOrder } from '@luumo/contract/staffReviews'
 import { sql, type RawBuilder } from 'kysely';
 
 import type { AppContext } from '../../context';
-import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { AppError } from '../../errors';
 import { recheckOrder } from '../orders/orderChecks';
 import { buildOrder } from '../orders/orderQueries';
@@ -38,10 +38,7 @@ export async function findOrders(
       if (payerPhone) conditions.push(eb('payerPhone', '=', payerPhone));
       return eb.or(conditions);
     })
-    .where(isOlderThanCursor('orders.createdAt', 'orders.id', cursor))
-    .orderBy('orders.createdAt', 'desc')
-    .orderBy('orders.id', 'desc')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageNewestFirst('orders.createdAt', 'orders.id', cursor))
     .execute();
   const now = clock.now();
   const orders = rows.map((row) => ({ ...row, ...buildOrder(row, now) }));

@@ -3,7 +3,7 @@ import type { CaseReport, ReportCase } from '@luumo/contract/moderation';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Database, Row } from '../../database/connection';
-import { buildPage, isNewerThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageOldestFirst } from '../../database/pagination';
 import { isReporterOfCase } from './ownCase';
 import { buildReportedContent } from './snapshots';
 
@@ -56,10 +56,7 @@ export async function listOpenCases(
     })
     .where('reportCases.status', '=', 'open')
     .where('authorId', '<>', moderatorId)
-    .where(isNewerThanCursor('reportCases.createdAt', 'reportCases.id', cursor))
-    .orderBy('reportCases.createdAt')
-    .orderBy('reportCases.id')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageOldestFirst('reportCases.createdAt', 'reportCases.id', cursor))
     .execute();
 
   const cases = rows.map(({ snapshot, authorStatus, listingStatus, hiddenReason, ...row }) => ({
@@ -84,10 +81,7 @@ export async function listCaseReports(
     .select(['reports.id', 'reports.createdAt', 'reason', 'note', 'snapshot'])
     .where('caseId', '=', caseId)
     .where('authorId', '<>', moderatorId)
-    .where(isNewerThanCursor('reports.createdAt', 'reports.id', cursor))
-    .orderBy('reports.createdAt')
-    .orderBy('reports.id')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageOldestFirst('reports.createdAt', 'reports.id', cursor))
     .execute();
   const reports = rows.map(({ snapshot, ...row }) => ({
     ...row,

@@ -3,7 +3,7 @@ import type { Notice, UnreadNoticeCount } from '@luumo/contract/notices';
 
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
-import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { resolveLanguage } from '../accounts/language';
 
 export async function listNotices(
@@ -18,10 +18,7 @@ export async function listNotices(
     .selectAll('notices')
     .select('users.language')
     .where('notices.userId', '=', userId)
-    .where(isOlderThanCursor('notices.createdAt', 'notices.id', cursor))
-    .orderBy('notices.createdAt', 'desc')
-    .orderBy('notices.id', 'desc')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageNewestFirst('notices.createdAt', 'notices.id', cursor))
     .execute();
   const notices = rows.map(({ text, language, subjectType, subjectId, ...columns }) => ({
     ...columns,

@@ -3,7 +3,7 @@ import { isAwaitingResult, ORDER_LIFETIME_MINUTES, type Order } from '@luumo/con
 
 import type { AppContext } from '../../context';
 import type { Database, Row } from '../../database/connection';
-import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { AppError } from '../../errors';
 import { subtractDuration } from '../../time';
 
@@ -45,10 +45,7 @@ export async function listOwnOrders(
     .selectFrom('orders')
     .selectAll()
     .where('userId', '=', userId)
-    .where(isOlderThanCursor('createdAt', 'id', cursor))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageNewestFirst('createdAt', 'id', cursor))
     .execute();
   const now = clock.now();
   return buildPage(

@@ -6,7 +6,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
-import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageNewestFirst } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
 import { AppError } from '../../errors';
 import { getAutomaticDeclineReason, type LinkDetails } from './linkState';
@@ -104,10 +104,7 @@ export async function listPartnerLinks(
   };
 
   const rows = await groupQueries[group]
-    .where(isOlderThanCursor('createdAt', 'id', cursor))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageNewestFirst('createdAt', 'id', cursor))
     .execute();
   return buildPage(
     rows.map((row) => buildPartnerLink(row, now)),

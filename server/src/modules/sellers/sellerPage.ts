@@ -5,7 +5,7 @@ import { sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { AppContext } from '../../context';
-import { buildPage, isOlderThanCursor, PAGE_ROW_LIMIT } from '../../database/pagination';
+import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { prepareQuery, type BindParameter } from '../../database/preparedQuery';
 import { AppError } from '../../errors';
 import { buildProfile } from '../accounts/profiles';
@@ -89,10 +89,7 @@ export async function listSellerListings(
     .select(CARD_COLUMNS)
     .where('profileId', '=', profileId)
     .where(isPubliclyListed(now))
-    .where(isOlderThanCursor('createdAt', 'id', cursor))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageNewestFirst('createdAt', 'id', cursor))
     .execute();
   const cards = rows.map((row) => buildListingCard(row, now));
   return buildPage(cards, ({ createdAt, id }) => [createdAt, id]);
@@ -116,10 +113,7 @@ export async function listSellerRatings(
     .select('authors.displayName as authorName')
     .where('ratings.sellerUserId', '=', sellerUserId)
     .where(HAS_ACTIVE_AUTHOR)
-    .where(isOlderThanCursor('ratings.createdAt', 'ratings.id', cursor))
-    .orderBy('ratings.createdAt', 'desc')
-    .orderBy('ratings.id', 'desc')
-    .limit(PAGE_ROW_LIMIT)
+    .$call(pageNewestFirst('ratings.createdAt', 'ratings.id', cursor))
     .execute();
   return buildPage(ratings, ({ createdAt, id }) => [createdAt, id]);
 }
