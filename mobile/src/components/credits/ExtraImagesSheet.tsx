@@ -1,5 +1,4 @@
 import { PREMIUM_OPTION_CREDITS } from '@luumo/contract/pricing';
-import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,11 +22,9 @@ export function ExtraImagesSheet({
   listingId,
   onPurchased,
   onClose,
-}: ExtraImagesSheetProps): ReactElement | null {
+}: ExtraImagesSheetProps): ReactElement {
   const { t } = useTranslation();
   const purchase = useBuyBoost(listingId);
-  // A sheet covers every screen, so it hides while Checkout is open above the form.
-  if (!useIsFocused()) return null;
 
   const buyExtraImages = (): void =>
     purchase.mutate(

@@ -9,6 +9,10 @@ interface LayoutProps {
   $justify?: 'flex-start' | 'center' | 'flex-end' | 'space-between';
 }
 
+/**
+ * Inside a styled parent, group styled siblings with this instead of a Fragment: on a phone,
+ * styled-components clones such a Fragment without a key, which React reports as an error.
+ */
 export const Column = styled.View<LayoutProps>`
   gap: ${({ theme, $gap = 'none' }) => theme.space[$gap]}px;
   padding: ${({ theme, $padding = 'none' }) => theme.space[$padding]}px;

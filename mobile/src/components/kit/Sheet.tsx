@@ -61,14 +61,15 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isScreenFocused = useIsFocused();
-  const [wasScreenFocused] = useState(isScreenFocused);
+  const [wasScreenFocused, setWasScreenFocused] = useState(isScreenFocused);
+  if (isScreenFocused && !wasScreenFocused) setWasScreenFocused(true);
 
   // `KeyboardAvoidingView` ignores a keyboard that is already open when it mounts.
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
 
-  // A modal covers every screen, so it hides while a link or a push has opened another one.
+  // A modal covers every screen, so it hides while another is open above its own.
   if (wasScreenFocused && !isScreenFocused) return null;
   return (
     <Modal
