@@ -22,7 +22,11 @@ function defineProject(platform) {
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+        {
+          presets: ['babel-preset-expo'],
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+          caller: { name: 'metro', bundler: 'metro', platform },
+        },
       ],
     },
     transformIgnorePatterns: [
