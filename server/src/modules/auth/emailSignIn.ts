@@ -3,9 +3,8 @@ import type { Language } from '@luumo/contract/common';
 
 import type { Mail } from '../../adapters/mail/mailer';
 import type { AppContext } from '../../context';
-import { AppError } from '../../errors';
 import { findOrCreateUser } from '../accounts/registration';
-import { consumeCode, issueCode } from './codes';
+import { consumeCode, sendCode } from './codes';
 import { createSession } from './sessions';
 
 function buildCodeMail(to: string, code: string, language: Language): Mail {
@@ -30,19 +29,17 @@ function buildCodeMail(to: string, code: string, language: Language): Mail {
   return { to, subject: content.subject, text: content.paragraphs.join('\n\n') };
 }
 
-export async function sendSignInCode(
+export function sendSignInCode(
   context: AppContext,
   email: string,
   ip: string,
   language: Language,
 ): Promise<void> {
-  const code = await context.database
-    .transaction()
-    .execute((transaction) =>
-      issueCode(context, transaction, { subject: email, recipient: email, ip }),
-    );
-  await context.mailer.sendMail(buildCodeMail(email, code, language)).catch((cause: unknown) => {
-    throw new AppError('code_delivery_failed', { cause });
+  return sendCode(context, {
+    subject: email,
+    recipient: email,
+    ip,
+    deliverCode: (code) => context.mailer.sendMail(buildCodeMail(email, code, language)),
   });
 }
 

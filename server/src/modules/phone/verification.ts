@@ -4,8 +4,7 @@ import type { Language } from '@luumo/contract/common';
 
 import type { AppContext } from '../../context';
 import { AppError } from '../../errors';
-import { consumeCode, issueCode } from '../auth/codes';
-import { consumeRateLimit } from '../rateLimits/rateLimits';
+import { consumeCode, sendCode } from '../auth/codes';
 import { assignPhone } from './ownership';
 
 interface PhoneCodeRequest {
@@ -31,18 +30,18 @@ export async function sendPhoneCode(
   context: AppContext,
   { userId, phone, ip, language }: PhoneCodeRequest,
 ): Promise<void> {
-  const { database, settings, smsGateway } = context;
+  const { settings, smsGateway } = context;
   if (!smsGateway) throw new AppError('phone_verification_unavailable');
 
-  const code = await database.transaction().execute(async (transaction) => {
-    const dailyBudget = settings.sms?.SMS_DAILY_BUDGET;
-    await consumeRateLimit(context, transaction, 'limit_sms_per_account', userId);
-    await consumeRateLimit(context, transaction, 'limit_sms_budget', 'all', dailyBudget);
-    const subject = getCodeSubject(userId, phone);
-    return issueCode(context, transaction, { subject, recipient: phone, ip });
-  });
-  await smsGateway.sendSms(phone, buildCodeSms(code, language)).catch((cause: unknown) => {
-    throw new AppError('code_delivery_failed', { cause });
+  await sendCode(context, {
+    subject: getCodeSubject(userId, phone),
+    recipient: phone,
+    ip,
+    channelAllowances: [
+      { name: 'limit_sms_per_account', subject: userId },
+      { name: 'limit_sms_budget', subject: 'all', maxCount: settings.sms?.SMS_DAILY_BUDGET },
+    ],
+    deliverCode: (code) => smsGateway.sendSms(phone, buildCodeSms(code, language)),
   });
 }
 
