@@ -74,3 +74,17 @@ test('a user changes their name, region and WhatsApp opt-in', async ({ stack, op
   await getVisibleText(page, /^Luumo, version \d/).scrollIntoViewIfNeeded();
   await checkScreen(page, 'settings-end');
 });
+
+test('signing out revokes the session', async ({ stack, openApp }) => {
+  const account = await createAccount(stack);
+  const page = await openApp('/settings', { account });
+  await pressButton(page, 'Sign out');
+  await page.getByRole('dialog').waitFor();
+  await checkScreen(page, 'sign-out');
+
+  await pressButton(page, 'Yes, sign out');
+
+  await expect
+    .poll(async () => (await account.api.get('/me', { validateStatus: null })).status)
+    .toBe(401);
+});

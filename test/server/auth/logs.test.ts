@@ -3,13 +3,15 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createApiClient, getLatestCode } from '../../../dev/apiClient';
 import { KANNEL_CREDENTIALS } from '../../../dev/standIns/kannel';
 import { createAccount } from '../../support/accounts';
+import { sendMessage, startConversation } from '../../support/chat';
 import { getFailure } from '../../support/failures';
+import { publishListing } from '../../support/listings';
 import { addNotices } from '../../support/notices';
 import { verifyPhone } from '../../support/phones';
 import { registerPushToken } from '../../support/pushes';
 import { startTestStack } from '../../support/testStack';
 
-test('debug logs hold no token, code, phone number or email address', async () => {
+test('debug logs hold no token, code, phone number, email address or message text', async () => {
   const lines: string[] = [];
   const stack = await startTestStack({ LOG_LEVEL: 'debug' }, { write: (line) => lines.push(line) });
   onTestFinished(() => stack.close());
@@ -18,7 +20,10 @@ test('debug logs hold no token, code, phone number or email address', async () =
   const phone = await verifyPhone(stack, account);
   const pushToken = await registerPushToken(account);
   const visitorApi = createApiClient(stack.url);
+  const listing = await publishListing(await createAccount(stack));
+  const conversation = await startConversation(account, listing.id);
 
+  const message = await sendMessage(account, conversation.id, 'Private text');
   await getFailure(
     visitorApi.post('/auth/otp/verify', { email, code: getLatestCode(stack, email) }),
   );
@@ -42,6 +47,7 @@ test('debug logs hold no token, code, phone number or email address', async () =
     phone.slice(4),
     account.token,
     pushToken,
+    message.body,
     KANNEL_CREDENTIALS.SMS_PASSWORD,
   ])
     expect(log).not.toContain(secret);
