@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
 
-import { startCrashReports } from '../services/crashReports';
+import { reportCrash, startCrashReports } from '../services/crashReports';
 import { useAppConfig } from './referenceData';
 
-export function useCrashReports(): void {
+/** Starts crash reports once the DSN is known, and then sends `caughtError`, which may precede it. */
+export function useCrashReports(caughtError?: Error): void {
   const dsn = useAppConfig().data?.sentryDsn;
   useEffect(() => {
-    if (dsn) startCrashReports(dsn);
-  }, [dsn]);
+    if (!dsn) return;
+    startCrashReports(dsn);
+    if (caughtError) reportCrash(caughtError);
+  }, [dsn, caughtError]);
 }
