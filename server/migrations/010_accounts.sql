@@ -45,6 +45,13 @@ CREATE TABLE sessions (
 CREATE INDEX ON sessions (user_id);
 CREATE INDEX ON sessions (expires_at);
 
+-- Lets each phone of a deleted account learn of the deletion. It names no user.
+CREATE TABLE deleted_account_tokens (
+  token_hash text PRIMARY KEY,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON deleted_account_tokens (expires_at);
+
 CREATE TABLE verification_codes (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   subject_hash text NOT NULL,

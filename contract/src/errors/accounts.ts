@@ -1,4 +1,5 @@
 export const ACCOUNT_ERRORS = {
+  account_deleted: [401, 'The account of this session token was deleted.'],
   email_invalid: [400, 'The email address is invalid.'],
   code_format: [400, 'The code must have six digits.'],
   code_invalid: [400, 'The code is wrong, expired or already used.'],

@@ -1,3 +1,4 @@
+import type { Session } from '@luumo/contract/auth';
 import type { DeletionSummary } from '@luumo/contract/privacy';
 import {
   useMutation,
@@ -5,12 +6,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
-import { deleteUserOutbox } from '../services/chat/outboxStore';
 import { saveExportFile } from '../services/exportFile';
-import { deleteFormDrafts } from '../services/listingForm/formDrafts';
 import { deleteAccount, fetchDataExport, fetchDeletionSummary } from '../services/privacy';
-import { clearSession } from '../services/sessionStore';
+import { sessionStore } from '../services/sessionStore';
 
 export function useDownloadData(): UseMutationResult<void, Error, void> {
   return useMutation({
@@ -22,15 +22,10 @@ export function useDeletionSummary(): UseQueryResult<DeletionSummary> {
   return useQuery({ queryKey: ['credits', 'deletionSummary'], queryFn: fetchDeletionSummary });
 }
 
-/** Takes the user's id, whose drafts on this phone are erased too. */
-export function useDeleteAccount(onDeleted: () => void): UseMutationResult<void, Error, string> {
-  return useMutation<void, Error, string>({
-    mutationFn: deleteAccount,
-    async onSuccess(_result, userId) {
-      onDeleted();
-      await clearSession();
-      await deleteFormDrafts(userId);
-      deleteUserOutbox(userId);
-    },
-  });
+export function useDeleteAccount(): UseMutationResult<void, Error, Session> {
+  return useMutation({ mutationFn: deleteAccount });
+}
+
+export function useIsAccountDeleted(): boolean {
+  return useStore(sessionStore, ({ deletionStatus }) => deletionStatus === 'completed');
 }

@@ -1,7 +1,12 @@
 import type { Profile, User } from '@luumo/contract/accounts';
+import type { Session } from '@luumo/contract/auth';
 import { useStore } from 'zustand';
 
 import { sessionStore } from '../services/sessionStore';
+
+export function useSession(): Session | null {
+  return useStore(sessionStore, ({ session }) => session);
+}
 
 /** The signed-in user, or undefined for a visitor. */
 export function useUser(): User | undefined {

@@ -1,5 +1,7 @@
 import { create as createAxios, isAxiosError } from 'axios';
 
+import { getFailureCode } from './apiErrors';
+import { eraseDeletedAccount } from './deletedAccount';
 import { getCurrentLanguage } from './preferencesStore';
 import { expireSession, sessionStore } from './sessionStore';
 
@@ -28,13 +30,16 @@ httpClient.interceptors.request.use((config) => {
 });
 
 httpClient.interceptors.response.use(undefined, async (error: unknown) => {
+  const { session } = sessionStore.getState();
   // A late 401 for an earlier token must not end the current session.
   if (
+    session &&
     isAxiosError(error) &&
     error.status === 401 &&
     error.config?.headers.Authorization === getAuthorizationHeader()
   ) {
-    await expireSession();
+    if (getFailureCode(error) === 'account_deleted') await eraseDeletedAccount(session.user.id);
+    else await expireSession();
   }
   throw error;
 });

@@ -12,9 +12,15 @@ interface SessionState {
   session: Session | null;
   /** True from the server's rejection of the token until the next sign-in. */
   isExpired: boolean;
+  /** The progress of an account deletion requested on this phone, until the next sign-in. */
+  deletionStatus: 'requested' | 'completed' | null;
 }
 
-export const sessionStore = createStore<SessionState>(() => ({ session: null, isExpired: false }));
+export const sessionStore = createStore<SessionState>(() => ({
+  session: null,
+  isExpired: false,
+  deletionStatus: null,
+}));
 
 /** The user is stored beside the token, so that the app opens signed in while offline. */
 export async function restoreSession(): Promise<void> {
@@ -28,7 +34,7 @@ export async function restoreSession(): Promise<void> {
 export async function saveSession(session: Session): Promise<void> {
   await tokenStorage.setItem(TOKEN_KEY, session.token);
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(session.user));
-  sessionStore.setState({ session, isExpired: false });
+  sessionStore.setState({ session, isExpired: false, deletionStatus: null });
 }
 
 export async function saveSessionUser(user: User): Promise<void> {

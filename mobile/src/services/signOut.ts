@@ -1,4 +1,5 @@
-import { getFailureCode } from './apiErrors';
+import { isAxiosError } from 'axios';
+
 import { httpClient } from './httpClient';
 import { clearSession, sessionStore } from './sessionStore';
 import { tokenStorage } from './tokenStorage';
@@ -29,7 +30,7 @@ export async function revokePendingSessions(): Promise<void> {
     try {
       await httpClient.delete('/auth/session', { headers: { Authorization: `Bearer ${token}` } });
     } catch (error) {
-      if (getFailureCode(error) !== 'unauthenticated') throw error;
+      if (!isAxiosError(error) || error.status !== 401) throw error;
     }
     await writePendingTokens((await readPendingTokens()).filter((other) => other !== token));
   }

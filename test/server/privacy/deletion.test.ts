@@ -99,8 +99,11 @@ test('a deleted partner’s badge leaves the listings that it recommended', asyn
   expect(data).toMatchObject({ partners: [], isRecommended: false });
 });
 
-test('the token stops working', async ({ deleted }) => {
-  expect(await getFailure(deleted.owner.api.get('/me'))).toMatchObject({ status: 401 });
+test('the token is refused as that of a deleted account', async ({ deleted }) => {
+  expect(await getFailure(deleted.owner.api.get('/me'))).toMatchObject({
+    status: 401,
+    code: 'account_deleted',
+  });
 });
 
 test('signing in again creates a new, empty account', async ({ stack, deleted }) => {
@@ -113,6 +116,13 @@ test('signing in again creates a new, empty account', async ({ stack, deleted })
     creditEntries: [],
   });
   await api.delete('/me');
+});
+
+test('the hash of a token is dropped when its session would have expired', async ({ stack }) => {
+  const { api } = await createAccount(stack);
+  await api.delete('/me');
+  await stack.advanceTime({ days: 181 });
+  expect((await getFailure(api.get('/me'))).code).toBe('unauthenticated');
 });
 
 test('open sockets are closed', async ({ stack }) => {

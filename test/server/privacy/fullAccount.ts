@@ -1,10 +1,11 @@
 import { createAccount } from '../../support/accounts';
 import { createLiveBanner } from '../../support/banners';
-import { agreeOffer, sendMessage, sendOffer, sendPhoto } from '../../support/chat';
+import { agreeOffer, answerOffer, sendMessage, sendOffer, sendPhoto } from '../../support/chat';
 import { placeOrder } from '../../support/credits';
 import { publishListing, uploadPhotos } from '../../support/listings';
 import { sendReport } from '../../support/moderation';
 import { createPartner, recommendListing } from '../../support/partners';
+import { addPasskey } from '../../support/passkeys';
 import { verifyPhone } from '../../support/phones';
 import { registerPushToken } from '../../support/pushes';
 import type { TestStack } from '../../support/testStack';
@@ -34,6 +35,7 @@ export async function createFullAccount(stack: TestStack) {
   await other.api.patch('/me', { displayName: `${OTHER_MARKER} name` });
   await verifyPhone(stack, owner);
   await verifyPhone(stack, other);
+  await addPasskey(stack, owner);
   await registerPushToken(owner, { token: `${OWNER_MARKER}-${owner.user.id}` });
   await owner.api.post('/saved-searches', { q: `${OWNER_MARKER} search` });
   await other.api.post('/saved-searches', { category: 'grains' });
@@ -55,6 +57,8 @@ export async function createFullAccount(stack: TestStack) {
   const ownMessage = await tradeWith(owner, other, otherListing, OWNER_MARKER);
   await tradeWith(other, owner, ownListing, OTHER_MARKER);
   const { conversationId } = ownMessage;
+  const offer = await sendOffer(owner, conversationId, OWNER_OFFER_XAF);
+  await answerOffer(other, offer.id, 'declined');
   await sendOffer(owner, conversationId, OWNER_OFFER_XAF);
   await sendReport(other, 'message', ownMessage.id);
   await sendReport(other, 'message', (await sendPhoto(owner, conversationId)).id);

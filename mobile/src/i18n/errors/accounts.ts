@@ -3,6 +3,7 @@ import type { ACCOUNT_ERRORS } from '@luumo/contract/errors/accounts';
 import type { MessageTable } from '../messageTable';
 
 export const accountErrors: MessageTable<keyof typeof ACCOUNT_ERRORS> = {
+  account_deleted: { fr: 'Ce compte a été supprimé.', en: 'This account was deleted.' },
   email_invalid: {
     fr: 'Saisissez une adresse e-mail complète.',
     en: 'Enter a complete email address.',

@@ -21,8 +21,8 @@ export const legal = {
   },
   moderationTitle: { fr: 'La modération', en: 'Moderation' },
   moderationBody: {
-    fr: 'La fraude, les injures, le spam et les produits interdits peuvent entraîner le masquage d’une annonce ou la suspension d’un compte. Trois signalements masquent une annonce jusqu’à la décision d’un modérateur. Pour contester une décision, écrivez-nous.',
-    en: 'Fraud, abuse, spam and prohibited goods can get a listing hidden or an account suspended. Three reports hide a listing until a moderator decides. To contest a decision, write to us.',
+    fr: 'La fraude, les injures, le spam et les produits interdits peuvent entraîner le masquage d’une annonce ou la suspension d’un compte. Une annonce signalée par trois personnes est masquée jusqu’à la décision d’un modérateur. Pour contester une décision, écrivez-nous.',
+    en: 'Fraud, abuse, spam and prohibited goods can get a listing hidden or an account suspended. Reports from three people hide a listing until a moderator decides. To contest a decision, write to us.',
   },
 
   privacy: { fr: 'Confidentialité', en: 'Privacy notice' },
@@ -38,13 +38,13 @@ export const legal = {
   },
   recipientsTitle: { fr: 'Qui reçoit des données', en: 'Who receives data' },
   recipientsBody: {
-    fr: 'MTN ou Orange reçoit le numéro du payeur et le montant. Les codes passent par nos services d’e-mail et de SMS. Les notifications passent par Google ou Apple, sans le texte des messages. Si les rapports de plantage sont activés, Sentry reçoit l’erreur technique et l’identifiant de votre compte. Nous ne vendons aucune donnée.',
-    en: 'MTN or Orange receives the payer’s number and the amount. Codes pass through our email and SMS services. Notifications pass through Google or Apple, without the text of messages. If crash reports are on, Sentry receives the technical error and your account id. We sell no data.',
+    fr: 'MTN ou Orange reçoit le numéro du payeur et le montant. Les codes passent par nos services d’e-mail et de SMS. Les notifications passent par Google ou Apple, sans le texte des messages. Si les rapports de plantage sont activés, Sentry reçoit l’erreur technique, les caractéristiques de votre téléphone et l’identifiant de votre compte. Nous ne vendons aucune donnée.',
+    en: 'MTN or Orange receives the payer’s number and the amount. Codes pass through our email and SMS services. Notifications pass through Google or Apple, without the text of messages. If crash reports are on, Sentry receives the technical error, your phone’s technical details and your account id. We sell no data.',
   },
   retentionTitle: { fr: 'Après la suppression', en: 'After deletion' },
   retentionBody: {
-    fr: 'Supprimer votre compte efface vos profils, annonces, photos et messages. Les commandes restent pour la comptabilité, sans votre nom ni votre numéro. Si le compte était suspendu, une empreinte illisible de votre adresse e-mail est gardée un an pour maintenir la suspension. Nos sauvegardes gardent les anciennes données jusqu’à leur remplacement.',
-    en: 'Deleting your account erases your profiles, listings, photos and messages. Orders stay for our accounts, without your name or number. If the account was suspended, an unreadable fingerprint of your email address is kept for a year so that the suspension holds. Our backups keep old data until they are replaced.',
+    fr: 'Supprimer votre compte efface vos profils, annonces, photos et messages. Les commandes restent pour la comptabilité, sans votre nom ni votre numéro, tout comme la trace des signalements et des décisions de modération. Vos correspondants gardent leurs propres messages. Si le compte était suspendu, une empreinte illisible de votre adresse e-mail est gardée un an pour maintenir la suspension. Nos sauvegardes gardent les anciennes données jusqu’à leur remplacement.',
+    en: 'Deleting your account erases your profiles, listings, photos and messages. Orders stay for our accounts, without your name or number, as does the record of reports and moderation decisions. The people you wrote to keep their own messages. If the account was suspended, an unreadable fingerprint of your email address is kept for a year so that the suspension holds. Our backups keep old data until they are replaced.',
   },
   choicesTitle: { fr: 'Vos droits', en: 'Your rights' },
   choicesBody: {

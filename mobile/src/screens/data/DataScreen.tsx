@@ -1,18 +1,21 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/kit/Button';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SignedInOnly } from '../../components/SignedInOnly';
+import { useIsAccountDeleted } from '../../hooks/privacy';
+import { useUser } from '../../hooks/session';
 import { DeletionCard } from './DeletionCard';
 import { DownloadCard } from './DownloadCard';
 
 export function DataScreen(): ReactElement {
   const { t } = useTranslation();
-  const [isDeleted, setIsDeleted] = useState(false);
+  const user = useUser();
+  const isDeleted = useIsAccountDeleted();
   const title = t('privacy.title');
 
   if (isDeleted) {
@@ -28,12 +31,12 @@ export function DataScreen(): ReactElement {
       </Screen>
     );
   }
+  // A user who has not accepted the terms has an account too, and may delete it.
+  if (!user) return <SignedInOnly title={title} />;
   return (
-    <SignedInOnly title={title}>
-      <Screen title={title}>
-        <DownloadCard />
-        <DeletionCard onDeleted={() => setIsDeleted(true)} />
-      </Screen>
-    </SignedInOnly>
+    <Screen title={title}>
+      <DownloadCard />
+      <DeletionCard />
+    </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { useIsOnline } from '../../hooks/connectivity';
 import { useFormat } from '../../hooks/format';
 import { useDeleteAccount, useDeletionSummary } from '../../hooks/privacy';
-import { useUser } from '../../hooks/session';
+import { useSession } from '../../hooks/session';
 
 function LossWarnings({ balance, pendingPaymentXaf }: DeletionSummary): ReactElement {
   const { t } = useTranslation();
@@ -39,14 +39,14 @@ function LossWarnings({ balance, pendingPaymentXaf }: DeletionSummary): ReactEle
   );
 }
 
-export function DeletionCard({ onDeleted }: { onDeleted: () => void }): ReactElement {
+export function DeletionCard(): ReactElement {
   const { t } = useTranslation();
-  const user = useUser();
+  const session = useSession();
   const isOnline = useIsOnline();
   const summary = useDeletionSummary();
-  const deletion = useDeleteAccount(onDeleted);
+  const deletion = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
-  if (!user || !summary.data)
+  if (!session || !summary.data)
     return <QueryFallback query={summary} skeleton={<Skeleton rowHeights={[220]} />} />;
 
   return (
@@ -68,7 +68,7 @@ export function DeletionCard({ onDeleted }: { onDeleted: () => void }): ReactEle
           confirmLabel={t('privacy.confirm')}
           isDestructive
           mutation={deletion}
-          onConfirm={() => deletion.mutate(user.id)}
+          onConfirm={() => deletion.mutate(session)}
           onClose={() => setIsConfirming(false)}
         >
           <LossWarnings {...summary.data} />

@@ -38,6 +38,7 @@ export interface AccountTables {
     createdAt: Timestamp;
     expiresAt: Timestamp;
   };
+  deletedAccountTokens: { tokenHash: string; expiresAt: Timestamp };
   verificationCodes: {
     id: Generated<string>;
     subjectHash: string;

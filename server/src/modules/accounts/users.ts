@@ -22,7 +22,7 @@ export async function getUser(database: Database, userId: string): Promise<User>
     )
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  if (authSubject === null) throw new AppError('unauthenticated');
+  if (authSubject === null) throw new AppError('account_deleted');
   return { ...columns, email: authSubject, profiles: profiles.map(buildProfile) };
 }
 
@@ -42,7 +42,7 @@ export async function lockUser(transaction: Transaction, userId: string): Promis
 
 export async function lockActiveUser(transaction: Transaction, userId: string): Promise<void> {
   const status = await lockUser(transaction, userId);
-  if (status === 'deleted') throw new AppError('unauthenticated');
+  if (status === 'deleted') throw new AppError('account_deleted');
   if (status === 'suspended') throw new AppError('account_suspended');
 }
 

@@ -43,12 +43,33 @@ const selectViewer = prepareQuery(
       .where('users.status', '<>', 'deleted'),
 );
 
+/** Throws `account_deleted` for the token of a deleted account. */
 export async function findViewer(context: AppContext, token: string): Promise<Viewer | undefined> {
-  const [viewer] = await selectViewer(context, {
-    tokenHash: hashToken(token),
-    now: context.clock.now(),
-  });
-  return viewer;
+  const tokenHash = hashToken(token);
+  const [viewer] = await selectViewer(context, { tokenHash, now: context.clock.now() });
+  if (viewer) return viewer;
+
+  const deletedToken = await context.database
+    .selectFrom('deletedAccountTokens')
+    .select('tokenHash')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (deletedToken) throw new AppError('account_deleted');
+  return undefined;
+}
+
+/** Call before the user's sessions are deleted. */
+export async function recordDeletedAccountTokens(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .insertInto('deletedAccountTokens')
+    .columns(['tokenHash', 'expiresAt'])
+    .expression((eb) =>
+      eb.selectFrom('sessions').select(['tokenHash', 'expiresAt']).where('userId', '=', userId),
+    )
+    .execute();
 }
 
 /** Takes the user's lock, and keeps the session from being revoked until the transaction ends. */
@@ -100,4 +121,8 @@ export async function deleteExpiredSessions(context: AppContext): Promise<void> 
     context,
     sessions.map(({ id }) => id),
   );
+}
+
+export async function deleteExpiredAccountTokens({ database, clock }: AppContext): Promise<void> {
+  await database.deleteFrom('deletedAccountTokens').where('expiresAt', '<=', clock.now()).execute();
 }

@@ -87,7 +87,7 @@ function buildSellerQueries(database: Database, userId: string): ExportQueries {
   };
 }
 
-/** What others wrote (messages received, ratings, reports) is theirs, and is left out. */
+/** What others wrote (messages received, rating comments, reports) is theirs, and is left out. */
 function buildActivityQueries(database: Database, userId: string): ExportQueries {
   return {
     conversations: database
@@ -109,7 +109,14 @@ function buildActivityQueries(database: Database, userId: string): ExportQueries
       .selectAll()
       .where('userId', '=', userId),
     savedSearches: database.selectFrom('savedSearches').selectAll().where('userId', '=', userId),
-    ratings: database.selectFrom('ratings').selectAll().where('authorUserId', '=', userId),
+    ratings: database
+      .selectFrom('ratings')
+      .select(['sellerUserId', 'stars', 'comment', 'createdAt'])
+      .where('authorUserId', '=', userId),
+    starsReceived: database
+      .selectFrom('ratings')
+      .select(['stars', 'createdAt'])
+      .where('sellerUserId', '=', userId),
     reports: database
       .selectFrom('reports')
       .innerJoin('reportCases', 'reportCases.id', 'caseId')

@@ -8,6 +8,7 @@ import { getUserRoom } from '../../realtime/rooms';
 import { addDuration } from '../../time';
 import { acquireMultiUserLock } from '../accounts/multiUserLock';
 import { getUser, lockUser } from '../accounts/users';
+import { recordDeletedAccountTokens } from '../auth/sessions';
 import { getBalance } from '../credits/ledger';
 import { eraseModerationData } from '../moderation/erasure';
 import { withdrawPartnerFlag } from '../partners/partnerFlag';
@@ -34,18 +35,21 @@ async function eraseChatData(transaction: Transaction, userId: string): Promise<
     .set({ listingTitle: null })
     .where('sellerUserId', '=', userId)
     .execute();
-  await transaction
-    .updateTable('messages')
-    .set({
-      body: null,
-      photoKey: null,
-      offerXaf: null,
-      offerQuantity: null,
-      offerUnit: null,
-      offerStatus: null,
-    })
-    .where('senderId', '=', userId)
-    .execute();
+  const contentErasure = transaction.updateTable('messages').set({
+    body: null,
+    photoKey: null,
+    offerXaf: null,
+    offerQuantity: null,
+    offerUnit: null,
+    offerStatus: null,
+  });
+  const sentMessageIds = transaction
+    .selectFrom('messages')
+    .select('id')
+    .where('senderId', '=', userId);
+  await contentErasure.where('senderId', '=', userId).execute();
+  // The other side's answer to an offer copies its terms.
+  await contentErasure.where('answeredOfferId', 'in', sentMessageIds).execute();
   // A buyer's offer copies the listing's unit, which the seller may have typed.
   await transaction
     .updateTable('messages')
@@ -105,6 +109,7 @@ export async function deleteAccount(
     const userUpdate = transaction.updateTable('users').where('id', '=', userId);
     // The ledger accepts the deletion of entries only once their user has this status.
     await userUpdate.set({ status: 'deleted', displayName: '', role: 'user' }).execute();
+    await recordDeletedAccountTokens(transaction, userId);
     await eraseModerationData(transaction, userId);
     await eraseOwnedData(transaction, userId);
     await eraseChatData(transaction, userId);
