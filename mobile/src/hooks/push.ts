@@ -16,12 +16,13 @@ const PERMISSION_PATH_PATTERN = /^\/(chat\/.+|ad\/.+\/boost|my\/order\/.+)$/;
 /** Undefined for a visitor, and where pushes do not exist. */
 export function usePushPermission(): PushPermission | undefined {
   const { pushService } = useServices();
-  const userId = useUser()?.id;
-  return useQuery({
-    queryKey: ['pushPermission', userId],
-    queryFn: pushService && userId ? () => pushService.getPermission() : skipToken,
+  const user = useUser();
+  const { data: permission } = useQuery({
+    queryKey: ['pushPermission'],
+    queryFn: pushService && user ? () => pushService.getPermission() : skipToken,
     networkMode: 'always',
-  }).data;
+  });
+  return user ? permission : undefined;
 }
 
 export function useRequestPushPermission(): UseMutationResult<void, Error, void> {
