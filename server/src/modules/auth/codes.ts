@@ -6,7 +6,6 @@ import type { RateLimitName } from '@luumo/contract/limits';
 
 import type { AppContext } from '../../context';
 import { acquireAdvisoryLock } from '../../database/advisoryLock';
-import type { Transaction } from '../../database/connection';
 import { AppError } from '../../errors';
 import { computeKeyedHash } from '../../keyedHash';
 import { addDuration } from '../../time';

@@ -77,7 +77,7 @@ export async function lockSession(
   transaction: Transaction,
   { userId, sessionId }: Viewer,
 ): Promise<void> {
-  await lockUser(transaction, userId);
+  if ((await lockUser(transaction, userId)) === 'deleted') throw new AppError('account_deleted');
   await transaction
     .selectFrom('sessions')
     .select('id')
