@@ -12,7 +12,10 @@ import type { Trader } from './traders';
 const SETTLEMENT_TIMEOUT_MS = 150_000;
 
 export function waitForSettlement({ database }: Deployment): Promise<void> {
-  const query = database.selectFrom('orders').select('id').where('nextCheckAt', 'is not', null);
+  const query = database
+    .selectFrom('orders')
+    .select('id')
+    .where('status', 'not in', ['succeeded', 'failed']);
   return waitUntil(
     'every order has succeeded or failed',
     async () => (await query.executeTakeFirst()) === undefined,

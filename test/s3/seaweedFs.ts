@@ -55,10 +55,11 @@ export async function startSeaweedFs() {
     secretAccessKey: secretKey,
     service: 's3',
   });
-  // A new master holds the first write for about 15 seconds before it creates a volume.
+  // A new master holds its second write for up to 15 seconds, which is the adapter's timeout.
   async function createBucket() {
     await client.fetch(bucketUrl, { method: 'PUT' });
-    return (await client.fetch(`${bucketUrl}/first-write`, { method: 'PUT', body: 'a' })).ok;
+    await client.fetch(`${bucketUrl}/first-write`, { method: 'PUT', body: 'a' });
+    return (await client.fetch(`${bucketUrl}/second-write`, { method: 'PUT', body: 'a' })).ok;
   }
   await waitUntil('SeaweedFS accepts writes', () => createBucket().catch(() => false)).catch(
     async (error) => {
