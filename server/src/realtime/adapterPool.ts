@@ -1,15 +1,26 @@
 import type pg from 'pg';
 
 /**
- * Wraps `pool` for Socket.IO's adapter, which replaces a lost LISTEN connection without releasing
- * it, so that each outage would shrink the pool by one. `onReconnect` runs at each replacement.
+ * Wraps `pool` for Socket.IO's adapter, which mishandles the loss of its LISTEN connection in two
+ * ways. It never releases the lost connection, and if the loss interrupts the LISTEN statement it
+ * reconnects twice. `onReconnect` runs each time that the connection is replaced.
  */
 export function createAdapterPool(pool: pg.Pool, onReconnect: () => void): pg.Pool {
   let hasConnected = false;
+  let isConnectionTaken = false;
 
   async function connect(): Promise<pg.PoolClient> {
-    const client = await pool.connect();
-    client.once('end', () => client.release(true));
+    // A duplicate attempt stays pending, because the adapter would retry a rejection forever.
+    if (isConnectionTaken) return new Promise(() => undefined);
+    isConnectionTaken = true;
+    const client = await pool.connect().catch((error: unknown) => {
+      isConnectionTaken = false;
+      throw error;
+    });
+    client.once('end', () => {
+      isConnectionTaken = false;
+      client.release(true);
+    });
     if (hasConnected) onReconnect();
     hasConnected = true;
     return client;
