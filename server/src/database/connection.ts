@@ -8,6 +8,7 @@ import {
 import pg from 'pg';
 import type { BaseLogger } from 'pino';
 
+import { createPreparingPool } from './preparedStatements';
 import type { Tables } from './tables';
 
 /** Either the pool or an open transaction. */
@@ -16,6 +17,8 @@ export type Transaction = KyselyTransaction<Tables>;
 export type Row<TableName extends keyof Tables> = Selectable<Tables[TableName]>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A new connection must prepare every statement again.
+const IDLE_CONNECTION_TIMEOUT_MS = 300_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 // PostgreSQL then releases the locks of an instance whose machine failed inside a transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
@@ -41,10 +44,12 @@ export function createPool(
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    options: '-c TimeZone=UTC',
+    // A high cost estimate would otherwise start a JIT compilation that outlasts any of our queries.
+    options: '-c TimeZone=UTC -c jit=off',
     types,
   });
   // Without both listeners, a dropped connection is an unhandled error that ends the process.
@@ -58,7 +63,7 @@ export function createPool(
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 }

@@ -1,5 +1,7 @@
 import pg from 'pg';
 
+import { isStaleStatementError } from './preparedStatements';
+
 // SQLSTATE: connection exception, insufficient resources, operator intervention, a database that
 // is missing or refuses connections, and a primary that a failover made read-only.
 const OUTAGE_SQL_STATE_PATTERN = /^(08|53|57P|3D000|55000|25006)/;
@@ -19,6 +21,7 @@ const DRIVER_MESSAGE_PATTERN =
 
 /** Whether `error` means that PostgreSQL is unavailable, and not that a query is wrong. */
 export function isDatabaseOutage(error: unknown): boolean {
+  if (isStaleStatementError(error)) return true;
   if (error instanceof pg.DatabaseError) return OUTAGE_SQL_STATE_PATTERN.test(error.code ?? '');
   if (!(error instanceof Error)) return false;
   if ('code' in error && NETWORK_ERROR_CODES.has(String(error.code))) return true;

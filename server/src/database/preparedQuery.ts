@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
-
 import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
 import type pg from 'pg';
 
+import { convertKeys, convertToCamelCase } from './camelCase';
 import type { Database } from './connection';
+import { runPreparedStatement } from './preparedStatements';
 
 /** Stands for the value `name` in a query. `sqlType` is its PostgreSQL type, such as `uuid`. */
 export type BindParameter<Values> = <Name extends keyof Values>(
@@ -25,17 +25,15 @@ class Placeholder {
   constructor(readonly name: PropertyKey) {}
 }
 
-function convertToCamelCase(name: string): string {
-  return name.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
-}
-
-/** Renames the keys inside a JSON column, as CamelCasePlugin does. */
-function convertNestedKeys(value: unknown): unknown {
-  if (typeof value !== 'object' || value === null) return value;
-  if (Array.isArray(value)) return value.map(convertNestedKeys);
-  return Object.fromEntries(
-    Object.entries(value).map(([key, item]) => [convertToCamelCase(key), convertNestedKeys(item)]),
-  );
+function buildRows({ fields, rows }: pg.QueryArrayResult<unknown[]>): object[] {
+  const names = fields.map(({ name }) => convertToCamelCase(name));
+  return rows.map((columns) => {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => {
+      row[name] = convertKeys(columns[index]);
+    });
+    return row;
+  });
 }
 
 /**
@@ -53,27 +51,19 @@ export function prepareQuery<Values, ResultRow>(
     return reusePlan ? sql`(SELECT ${parameter})` : parameter;
   };
   let query: CompiledQuery | undefined;
-  let statementName: string | undefined;
-  let columnNames: string[] | undefined;
 
   return async ({ database, pool }, values) => {
     query ??= buildQuery(database, bind).compile();
-    statementName ??= createHash('sha256').update(query.sql).digest('base64url');
-    const { rows, fields } = await pool.query<unknown[]>({
-      name: reusePlan ? statementName : undefined,
+    const statement = {
       text: query.sql,
       values: query.parameters.map((parameter) =>
         parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
       ),
-      rowMode: 'array',
-    });
-    const names = (columnNames ??= fields.map(({ name }) => convertToCamelCase(name)));
-    return rows.map((columns) => {
-      const row: Record<string, unknown> = {};
-      names.forEach((name, index) => {
-        row[name] = convertNestedKeys(columns[index]);
-      });
-      return row as ResultRow;
-    });
+      rowMode: 'array' as const,
+    };
+    const result = await (reusePlan
+      ? runPreparedStatement(pool, statement)
+      : pool.query(statement));
+    return buildRows(result) as ResultRow[];
   };
 }
