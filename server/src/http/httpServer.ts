@@ -63,7 +63,13 @@ export async function createHttpServer(
 
   registerConnectionDraining(server);
   await registerResponseHeaders(server, settings);
-  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await server.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    // A page of JSON is a few kilobytes, for which a stream or a larger window only costs time.
+    syncThreshold: MAX_JSON_BYTES,
+    zlibOptions: { level: 3, windowBits: 13, memLevel: 6, chunkSize: 2048 },
+  });
 
   server.decorateRequest('viewer', null);
   server.addHook('onRequest', (request) => authorizeRequest(request, findViewer));
