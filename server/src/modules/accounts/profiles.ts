@@ -5,7 +5,7 @@ import type { Database, Row, Transaction } from '../../database/connection';
 import { createFieldError } from '../../errors';
 
 export function buildProfile({ logoKey, ...columns }: Row<'profiles'>): Profile {
-  return { ...columns, logoUrl: logoKey && getMediaPath(logoKey, 'preview.webp') };
+  return { logoUrl: logoKey && getMediaPath(logoKey, 'preview.webp'), ...columns };
 }
 
 export function getActiveProfile(database: Database, userId: string): Promise<Row<'profiles'>> {

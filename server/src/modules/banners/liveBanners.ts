@@ -4,6 +4,7 @@ import { millisecondsToHours } from 'date-fns/millisecondsToHours';
 import { sql } from 'kysely';
 
 import type { AppContext } from '../../context';
+import { extendObject } from '../../extendObject';
 import { isPubliclyListed } from '../listings/visibility';
 
 const MAX_CAROUSEL_BANNERS = 8;
@@ -46,7 +47,9 @@ export async function listLiveBanners(
   }
 
   const rows = await query.execute();
-  return rows.map((row) => ({ ...row, imageUrl: getMediaPath(row.imageKey, 'preview.webp') }));
+  return rows.map((row) =>
+    extendObject(row, { imageUrl: getMediaPath(row.imageKey, 'preview.webp') }),
+  );
 }
 
 export async function endExpiredBanners({ database, clock }: AppContext): Promise<void> {

@@ -6,18 +6,18 @@ import type { AppContext } from '../../context';
 import type { Row } from '../../database/connection';
 import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { AppError } from '../../errors';
+import { extendObject } from '../../extendObject';
 import { getActiveProfile } from '../accounts/profiles';
 
 /** A banner ends at `endsAt` or at its review deadline, even before a sweep updates its row. */
 function buildBanner(row: Row<'banners'>, now: Timestamp): Banner {
   const isUnreviewed = row.status === 'pending_review' && row.reviewDeadline <= now;
   const hasExpired = row.endsAt !== null && row.endsAt <= now;
-  return {
-    ...row,
+  return extendObject(row, {
     imageUrl: getMediaPath(row.imageKey, 'preview.webp'),
     status: isUnreviewed || hasExpired ? 'ended' : row.status,
     refundReason: isUnreviewed ? 'unreviewed' : row.refundReason,
-  };
+  });
 }
 
 export async function getBanner(

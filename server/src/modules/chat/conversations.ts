@@ -9,6 +9,7 @@ import type { Row } from '../../database/connection';
 import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { prepareQuery } from '../../database/preparedQuery';
 import { AppError } from '../../errors';
+import { extendObject } from '../../extendObject';
 import { getEffectiveStatus, isPubliclyViewable } from '../listings/visibility';
 import { selectBlockReason } from './blocks';
 import { listLastMessages } from './messages';
@@ -104,18 +105,18 @@ function buildConversation(
   const listing = row.listing && isPubliclyViewable(row.listing) ? row.listing : null;
   const isSeller = row.counterpartId === row.sellerUserId;
   const profile = isSeller ? row.sellerProfile : null;
-  return {
-    ...row,
+  return extendObject(row, {
     listingTitle: listing?.title ?? row.listingTitle,
-    listing: listing && {
-      ...listing,
-      // Inside JSON, PostgreSQL writes an instant in its session's time zone.
-      status: getEffectiveStatus(
-        { status: listing.status, expiresAt: new Date(listing.expiresAt).toISOString() },
-        now,
-      ),
-      thumbnailUrl: getMediaPath(listing.coverKey, 'thumbnail.webp'),
-    },
+    listing:
+      listing &&
+      extendObject(listing, {
+        // Inside JSON, PostgreSQL writes an instant in its session's time zone.
+        status: getEffectiveStatus(
+          { status: listing.status, expiresAt: new Date(listing.expiresAt).toISOString() },
+          now,
+        ),
+        thumbnailUrl: getMediaPath(listing.coverKey, 'thumbnail.webp'),
+      }),
     counterpart: {
       userId: row.counterpartId,
       name: row.counterpartStatus === 'deleted' ? null : (profile?.name ?? row.counterpartName),
@@ -125,8 +126,10 @@ function buildConversation(
       canCall: isSeller && row.counterpartHasPhone && listing !== null && !row.blockReason,
       readSequence: row.counterpartReadSequence ?? 0,
     },
-    readOnlyReason: getReadOnlyReason({ ...row, listingStatus: row.listing?.status ?? null }),
-  };
+    readOnlyReason: getReadOnlyReason(
+      extendObject(row, { listingStatus: row.listing?.status ?? null }),
+    ),
+  });
 }
 
 /** Returns the given conversations in inbox order, without those of other users. */
@@ -137,10 +140,11 @@ async function loadConversations(
 ): Promise<Conversation[]> {
   const rows = await listConversationRows(context, { userId, conversationIds });
   const lastMessages = await listLastMessages(context, rows);
-  return rows.map((row) => ({
-    ...buildConversation(row, context.clock.now()),
-    lastMessage: lastMessages.find(({ conversationId }) => conversationId === row.id) ?? null,
-  }));
+  return rows.map((row) =>
+    extendObject(buildConversation(row, context.clock.now()), {
+      lastMessage: lastMessages.find(({ conversationId }) => conversationId === row.id) ?? null,
+    }),
+  );
 }
 
 export async function getConversation(

@@ -4,6 +4,7 @@ import type { FavouriteListing, FavouriteState } from '@luumo/contract/favourite
 import type { AppContext } from '../../context';
 import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { AppError } from '../../errors';
+import { extendObject } from '../../extendObject';
 import { lockActiveUser } from '../accounts/users';
 import { buildListingCard, CARD_COLUMNS } from '../listings/cards';
 import { getEffectiveStatus, isPubliclyViewable } from '../listings/visibility';
@@ -73,10 +74,11 @@ export async function listFavourites(
     .execute();
 
   const now = clock.now();
-  const listings = rows.map((row) => ({
-    ...buildListingCard(row, now),
-    status: getEffectiveStatus(row, now),
-    addedAt: row.addedAt,
-  }));
+  const listings = rows.map((row) =>
+    extendObject(buildListingCard(row, now), {
+      status: getEffectiveStatus(row, now),
+      addedAt: row.addedAt,
+    }),
+  );
   return buildPage(listings, ({ addedAt, id }) => [addedAt, id]);
 }

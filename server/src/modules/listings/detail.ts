@@ -6,6 +6,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { AppContext } from '../../context';
 import { prepareQuery, type BindParameter } from '../../database/preparedQuery';
 import { AppError } from '../../errors';
+import { extendObject } from '../../extendObject';
 import type { Viewer } from '../../viewer';
 import { buildProfile } from '../accounts/profiles';
 import { buildListingCard, CARD_COLUMNS } from './cards';
@@ -67,9 +68,7 @@ export async function getListing(
 
   const now = context.clock.now();
   const { profile, memberSince, canCall } = row;
-  return {
-    ...row,
-    ...buildListingCard(row, now),
+  return extendObject(extendObject(row, buildListingCard(row, now)), {
     status: getEffectiveStatus(row, now),
     pricePerKgXaf: getPricePerKg(row.priceXaf, row.unitWeightKg),
     photos: row.photos.map(({ storageKey }) => ({
@@ -78,10 +77,10 @@ export async function getListing(
       previewUrl: getMediaPath(storageKey, 'preview.webp'),
     })),
     seller: {
-      ...buildProfile(profile),
       memberSince,
       canCall,
       canWhatsapp: canCall && profile.whatsappOptIn,
+      ...buildProfile(profile),
     },
-  };
+  });
 }

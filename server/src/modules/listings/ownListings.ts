@@ -5,6 +5,7 @@ import type { AppContext } from '../../context';
 import type { Row, Transaction } from '../../database/connection';
 import { buildPage, pageNewestFirst } from '../../database/pagination';
 import { AppError } from '../../errors';
+import { extendObject } from '../../extendObject';
 import { buildListingCard, CARD_COLUMNS } from './cards';
 import { getEffectiveStatus, isPubliclyViewable } from './visibility';
 
@@ -81,10 +82,13 @@ export async function listOwnListings(
     .$call(pageNewestFirst('createdAt', 'id', cursor))
     .execute();
 
-  const listings = rows.map((row) => ({
-    ...row,
-    ...buildListingCard(row, now),
-    status: getEffectiveStatus(row, now),
-  }));
+  const listings = rows.map((row) =>
+    extendObject(
+      row,
+      extendObject(buildListingCard(row, now), {
+        status: getEffectiveStatus(row, now),
+      }),
+    ),
+  );
   return buildPage(listings, ({ createdAt, id }) => [createdAt, id]);
 }

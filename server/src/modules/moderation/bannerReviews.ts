@@ -4,6 +4,7 @@ import type { BannerDecision, PendingBanner } from '@luumo/contract/staffReviews
 
 import { buildPage, pageOldestFirst } from '../../database/pagination';
 import { AppError } from '../../errors';
+import { extendObject } from '../../extendObject';
 import { approveBanner, rejectBanner } from '../banners/review';
 import { runStaffAction, type StaffContext } from './staffActions';
 
@@ -21,11 +22,12 @@ export async function listPendingBanners(
     .where('reviewDeadline', '>', clock.now())
     .$call(pageOldestFirst('banners.createdAt', 'banners.id', cursor))
     .execute();
-  const banners = rows.map((row) => ({
-    ...row,
-    imageUrl: getMediaPath(row.imageKey, 'full.jpg'),
-    isOwnCase: row.userId === moderatorId,
-  }));
+  const banners = rows.map((row) =>
+    extendObject(row, {
+      imageUrl: getMediaPath(row.imageKey, 'full.jpg'),
+      isOwnCase: row.userId === moderatorId,
+    }),
+  );
   return buildPage(banners, ({ createdAt, id }) => [createdAt, id]);
 }
 

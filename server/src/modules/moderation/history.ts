@@ -3,6 +3,7 @@ import { SANCTION_KINDS, type HistoryQuery, type StaffAction } from '@luumo/cont
 
 import type { Database } from '../../database/connection';
 import { buildPage, pageNewestFirst } from '../../database/pagination';
+import { extendObject } from '../../extendObject';
 import { isReporterOfCase } from './ownCase';
 
 export async function listStaffActions(
@@ -40,11 +41,10 @@ export async function listStaffActions(
       (row.kind === 'hide_listing' && row.listingStatus === 'hidden') ||
       (row.kind === 'suspend_user' && row.userStatus === 'suspended');
     const isOwnCase = row.isReporter || row.affectedUserId === moderatorId;
-    return {
-      ...row,
+    return extendObject(row, {
       isAdminCommand: row.moderatorId === null,
       canUndo: row.undoneAt === null && isTargetSanctioned && !isOwnCase,
-    };
+    });
   });
   return buildPage(actions, ({ createdAt, id }) => [createdAt, id]);
 }

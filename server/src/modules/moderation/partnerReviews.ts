@@ -8,6 +8,7 @@ import type {
 import type { Database, Transaction } from '../../database/connection';
 import { buildPage, pageOldestFirst } from '../../database/pagination';
 import { AppError } from '../../errors';
+import { extendObject } from '../../extendObject';
 import { buildProfile } from '../accounts/profiles';
 import {
   approvePartnerApplication,
@@ -42,13 +43,14 @@ export async function listBusinesses(
     )
     .$call(pageOldestFirst(sortColumn, 'profiles.id', cursor))
     .execute();
-  const businesses = rows.map(({ phone, status, ...row }) => ({
-    ...row,
-    ...buildProfile(row),
-    isPhoneVerified: phone !== null,
-    isSuspended: status === 'suspended',
-    isOwnCase: row.userId === moderatorId,
-  }));
+  const businesses = rows.map(({ phone, status, ...row }) =>
+    extendObject(row, {
+      ...buildProfile(row),
+      isPhoneVerified: phone !== null,
+      isSuspended: status === 'suspended',
+      isOwnCase: row.userId === moderatorId,
+    }),
+  );
   return buildPage(businesses, ({ sortKey, id }) => [sortKey, id]);
 }
 

@@ -4,6 +4,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Database, Row } from '../../database/connection';
 import { buildPage, pageOldestFirst } from '../../database/pagination';
+import { extendObject } from '../../extendObject';
 import { isReporterOfCase } from './ownCase';
 import { buildReportedContent } from './snapshots';
 
@@ -59,13 +60,14 @@ export async function listOpenCases(
     .$call(pageOldestFirst('reportCases.createdAt', 'reportCases.id', cursor))
     .execute();
 
-  const cases = rows.map(({ snapshot, authorStatus, listingStatus, hiddenReason, ...row }) => ({
-    ...row,
-    isAuthorSuspended: authorStatus === 'suspended',
-    listingState:
-      row.targetType === 'listing' ? getListingState(listingStatus, hiddenReason) : null,
-    content: snapshot && buildReportedContent(snapshot),
-  }));
+  const cases = rows.map(({ snapshot, authorStatus, listingStatus, hiddenReason, ...row }) =>
+    extendObject(row, {
+      isAuthorSuspended: authorStatus === 'suspended',
+      listingState:
+        row.targetType === 'listing' ? getListingState(listingStatus, hiddenReason) : null,
+      content: snapshot && buildReportedContent(snapshot),
+    }),
+  );
   return buildPage(cases, ({ createdAt, id }) => [createdAt, id]);
 }
 
@@ -83,9 +85,10 @@ export async function listCaseReports(
     .where('authorId', '<>', moderatorId)
     .$call(pageOldestFirst('reports.createdAt', 'reports.id', cursor))
     .execute();
-  const reports = rows.map(({ snapshot, ...row }) => ({
-    ...row,
-    content: snapshot && buildReportedContent(snapshot),
-  }));
+  const reports = rows.map(({ snapshot, ...row }) =>
+    extendObject(row, {
+      content: snapshot && buildReportedContent(snapshot),
+    }),
+  );
   return buildPage(reports, ({ createdAt, id }) => [createdAt, id]);
 }

@@ -89,7 +89,7 @@ export function buildReportedContent({ photoKeys, ...fields }: ReportSnapshot): 
     url: `/moderation/photos/${storageKey}/full.jpg`,
     thumbnailUrl: `/moderation/photos/${storageKey}/thumbnail.webp`,
   }));
-  return { ...fields, photos };
+  return { photos, ...fields };
 }
 
 export async function assertPhotoReported(database: Database, storageKey: string): Promise<void> {

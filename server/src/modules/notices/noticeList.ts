@@ -4,6 +4,7 @@ import type { Notice, UnreadNoticeCount } from '@luumo/contract/notices';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { buildPage, pageNewestFirst } from '../../database/pagination';
+import { extendObject } from '../../extendObject';
 import { resolveLanguage } from '../accounts/language';
 
 export async function listNotices(
@@ -20,11 +21,12 @@ export async function listNotices(
     .where('notices.userId', '=', userId)
     .$call(pageNewestFirst('notices.createdAt', 'notices.id', cursor))
     .execute();
-  const notices = rows.map(({ text, language, subjectType, subjectId, ...columns }) => ({
-    ...columns,
-    ...text[resolveLanguage(language, requestLanguage)],
-    subject: { type: subjectType, id: subjectId },
-  }));
+  const notices = rows.map(({ text, language, subjectType, subjectId, ...columns }) =>
+    extendObject(columns, {
+      ...text[resolveLanguage(language, requestLanguage)],
+      subject: { type: subjectType, id: subjectId },
+    }),
+  );
   return buildPage(notices, ({ createdAt, id }) => [createdAt, id]);
 }
 

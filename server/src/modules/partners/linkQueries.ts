@@ -9,6 +9,7 @@ import type { Database } from '../../database/connection';
 import { buildPage, pageNewestFirst } from '../../database/pagination';
 import type { Tables } from '../../database/tables';
 import { AppError } from '../../errors';
+import { extendObject } from '../../extendObject';
 import { getAutomaticDeclineReason, type LinkDetails } from './linkState';
 
 export function selectLinkDetails(
@@ -56,17 +57,17 @@ export function selectReceivedLinks(
 
 export function buildPartnerLink(link: LinkDetails, now: Timestamp): PartnerLink {
   const automaticReason = getAutomaticDeclineReason(link, now);
-  return {
-    ...link,
+  return extendObject(link, {
     status: automaticReason ? 'declined' : link.status,
     declineReason: automaticReason ?? link.declineReason,
     partnerName: link.partner?.name ?? null,
     isBadgeHidden: link.status === 'accepted' && link.partner?.status === 'suspended',
-    listing: link.listing && {
-      ...link.listing,
-      thumbnailUrl: getMediaPath(link.listing.coverKey, 'thumbnail.webp'),
-    },
-  };
+    listing:
+      link.listing &&
+      extendObject(link.listing, {
+        thumbnailUrl: getMediaPath(link.listing.coverKey, 'thumbnail.webp'),
+      }),
+  });
 }
 
 /** A link exists only for its seller and its partner. */
