@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { isAxiosError, isCancel } from 'axios';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { httpClient } from './httpClient';
 
@@ -12,9 +12,12 @@ const OFFLINE_TIMEOUT_MS = 8000;
 let healthCheckTimer: ReturnType<typeof setTimeout> | undefined;
 let offlineTimer: ReturnType<typeof setTimeout> | undefined;
 let healthCheckController: AbortController | undefined;
+// Set when the radio drops, since a response that was already in transit then proves nothing.
+let isAwaitingHealthCheck = false;
 
 /** The request outlives `OFFLINE_TIMEOUT_MS`, so that a late response on slow 2G still counts. */
 function checkHealth(): void {
+  isAwaitingHealthCheck = false;
   healthCheckController = new AbortController();
   httpClient
     .head('/health', { signal: healthCheckController.signal, validateStatus: null })
@@ -41,6 +44,7 @@ function startResponseTimers(): void {
 }
 
 function markServerReachable(): void {
+  if (isAwaitingHealthCheck) return;
   cancelHealthCheck();
   clearTimeout(offlineTimer);
   offlineTimer = undefined;
@@ -59,10 +63,13 @@ export function startConnectivityMonitor(): void {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener(() =>
     NetInfo.addEventListener(({ isConnected }) => {
+      isAwaitingHealthCheck = isConnected === false;
       if (isConnected === false) markServerUnreachable();
       else scheduleHealthCheck(0);
     }),
   );
+  // In Chromium, NetInfo watches only `navigator.connection`, which can miss going offline.
+  if (Platform.OS === 'web') window.addEventListener('offline', () => void NetInfo.refresh());
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     // The user may be back from buying a data bundle.
