@@ -18,6 +18,9 @@ export interface ScreenHeaderProps {
   onBack?: () => void;
 }
 
+// At 320 px, a longer title would run over the leaf motif.
+const MAX_DECORATED_TITLE_LENGTH = 16;
+
 const Bar = styled(Row)`
   min-height: 64px;
   padding: ${({ theme }) => theme.space.sm}px ${({ theme }) => theme.space.md}px;
@@ -36,7 +39,7 @@ export function ScreenHeader({
       <FlexColumn $padding={isTab ? 'none' : 'xs'}>
         {typeof title === 'string' ? (
           <>
-            <Sprig size={48} top={-8} right={4} />
+            {title.length <= MAX_DECORATED_TITLE_LENGTH && <Sprig size={48} top={-8} right={4} />}
             <Text
               variant={isTab ? 'title' : 'heading'}
               role="heading"
