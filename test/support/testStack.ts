@@ -17,7 +17,7 @@ export async function startTestStack(
   const database = await createTemporaryDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'luumo-media-'));
   const stack = await startStack(
-    { DATABASE_URL: database.url, MEDIA_DIR: mediaDirectory, ...environment },
+    { DATABASE_URL: database.url, MEDIA_DIR: mediaDirectory, LOG_LEVEL: 'error', ...environment },
     logDestination,
   );
   const { pool } = stack.app.context;
