@@ -41,7 +41,7 @@ CREATE TABLE credit_entries (
   created_at timestamptz NOT NULL,
   -- Two concurrent entries computed from the same balance collide here.
   UNIQUE (user_id, sequence_number),
-  -- One charge and one refund for each thing bought.
+  -- One charge and one refund for each purchase.
   UNIQUE (ref_id, item, reason),
   CHECK (
     (reason IN ('topup', 'refund') AND delta > 0) OR (reason IN ('premium', 'banner') AND delta < 0)

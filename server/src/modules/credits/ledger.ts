@@ -7,7 +7,7 @@ import type { Tables } from '../../database/tables';
 import { AppError } from '../../errors';
 import { lockUser } from '../accounts/users';
 
-/** Identifies one thing bought with credits. */
+/** Identifies one purchase made with credits. */
 interface SpendKey {
   item: PremiumOption | 'banner';
   refId: string;
