@@ -46,3 +46,29 @@ test('2. Extra images can be bought from an unpublished form', async ({ stack, o
   const { data } = await account.api.get(`/listings/${await waitForPublication(page)}`);
   expect(data.photos).toHaveLength(4);
 });
+
+test('2. Extra images goes to this form after another device publishes the shared draft', async ({
+  stack,
+  openApp,
+}) => {
+  const account = await createAccount(stack);
+  await topUpCredits(stack, account);
+  const { data: draft } = await account.api.put('/me/listing-draft', { id: crypto.randomUUID() });
+  const page = await openApp('/publish', { account });
+  await fillListingForm(page, 3);
+  await page.route(
+    '**/listings',
+    (route) => route.fulfill({ status: 400, json: { error: { code: 'bad_request' } } }),
+    { times: 1 },
+  );
+  await pressButton(page, 'Submit');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await publishListing(account, { id: draft.id });
+
+  await buyOfferedExtraImages(page);
+  await addPhotos(page, 1);
+  await pressButton(page, 'Submit');
+
+  const { data } = await account.api.get(`/listings/${await waitForPublication(page)}`);
+  expect(data.photos).toHaveLength(4);
+});

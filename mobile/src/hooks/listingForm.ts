@@ -13,12 +13,15 @@ import { generateId } from '../services/ids';
 import {
   formDraftHydration,
   formDraftStore,
-  getFormDraft,
   updateFormDraft,
 } from '../services/listingForm/formDrafts';
 import { getUploadOptions, uploadProgressStore } from '../services/listingForm/photoUploads';
-import { submitListingForm, type FormSubmission } from '../services/listingForm/submitForm';
-import { fetchListingDraft, fetchTitleMatch, reserveListingDraft } from '../services/listings';
+import {
+  reserveFormListing,
+  submitListingForm,
+  type FormSubmission,
+} from '../services/listingForm/submitForm';
+import { fetchListingDraft, fetchTitleMatch } from '../services/listings';
 import { isUploadFailure } from '../services/photos/uploadPhoto';
 import { queryClient, shouldRetry } from '../services/queryClient';
 import { useIsOnline } from './connectivity';
@@ -93,8 +96,7 @@ export function useReserveServerDraft(
   formId: string,
 ): UseMutationResult<ListingDraft, Error, void> {
   return useMutation({
-    mutationFn: () =>
-      reserveListingDraft(getFormDraft(formId)?.publishAttempt?.listingId ?? generateId()),
+    mutationFn: () => reserveFormListing(formId),
     onSuccess: (draft) => queryClient.setQueryData(SERVER_DRAFT_KEY, draft),
   });
 }

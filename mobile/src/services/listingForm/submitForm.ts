@@ -1,9 +1,20 @@
-import { listingFieldsSchema, type Listing, type ListingFields } from '@luumo/contract/listings';
+import {
+  listingFieldsSchema,
+  type Listing,
+  type ListingDraft,
+  type ListingFields,
+} from '@luumo/contract/listings';
 import isEqual from 'fast-deep-equal';
 
 import { getFailureCode } from '../apiErrors';
 import { generateId } from '../ids';
-import { createListing, fetchListingDraft, updateListing } from '../listings';
+import {
+  createListing,
+  fetchListing,
+  fetchListingDraft,
+  reserveListingDraft,
+  updateListing,
+} from '../listings';
 import { getFormDraft, updateFormDraft } from './formDrafts';
 import type { ValidListingForm } from './formValues';
 import { getStorageKeys, resetUploads } from './photoUploads';
@@ -21,6 +32,25 @@ function getListingFields(listing: Listing): ListingFields {
   });
 }
 
+/** A user's forms share the server's draft, so another one may have published under its id. */
+function isFromAnotherForm(listing: Listing, submittedKeys: string[]): boolean {
+  return !listing.photos.some(({ storageKey }) => submittedKeys.includes(storageKey));
+}
+
+/** Returns the record under which this form will publish, so that options can be bought for it. */
+export async function reserveFormListing(formId: string): Promise<ListingDraft> {
+  const attempt = getFormDraft(formId)?.publishAttempt;
+  if (!attempt) return reserveListingDraft(generateId());
+
+  const listing = await fetchListing(attempt.listingId).catch((error: unknown) => {
+    if (getFailureCode(error) !== 'not_found') throw error;
+  });
+  if (listing && !isFromAnotherForm(listing, attempt.storageKeys)) return listing;
+  const draft = await reserveListingDraft(listing ? generateId() : attempt.listingId);
+  updateFormDraft(formId, { publishAttempt: { ...attempt, listingId: draft.id } });
+  return draft;
+}
+
 async function publishListing(formId: string, fields: ListingFields): Promise<Listing> {
   const attempt = getFormDraft(formId)?.publishAttempt;
   // The server's draft holds the options that were bought before publishing.
@@ -29,8 +59,7 @@ async function publishListing(formId: string, fields: ListingFields): Promise<Li
   updateFormDraft(formId, { publishAttempt: { listingId: id, storageKeys } });
   const listing = await createListing({ ...fields, id });
 
-  // A user's forms share the server's draft, so another one may have published under its id.
-  if (!listing.photos.some(({ storageKey }) => storageKeys.includes(storageKey))) {
+  if (isFromAnotherForm(listing, storageKeys)) {
     updateFormDraft(formId, { publishAttempt: undefined });
     return publishListing(formId, fields);
   }
