@@ -19,9 +19,9 @@ export interface PagedListProps<Item> {
 }
 
 // With the padding of a cell, these add up to the standard screen padding.
-export const LIST_CONTENT_STYLE = { paddingHorizontal: 10, paddingTop: 2, paddingBottom: 10 };
+const LIST_CONTENT_STYLE = { paddingHorizontal: 10, paddingTop: 2, paddingBottom: 10 };
 
-export const ListCell = styled.View`
+const ListCell = styled.View`
   flex-grow: 1;
   gap: ${({ theme }) => theme.space.md}px;
   padding: 6px;
