@@ -20,6 +20,15 @@ test('a sold listing leaves the results at once', async ({ stack }) => {
   expect(await fetchAllCards(stack, { q: 'ananas' })).toEqual([]);
 });
 
+test('a word is a typo again once its only listing is sold', async ({ stack }) => {
+  const seller = await createAccount(stack);
+  const tomatoes = await publishListing(seller, { title: 'Tomates' });
+  const pump = await publishListing(seller, { title: 'Pompe Tomatz' });
+  expect(await fetchAllCards(stack, { q: 'tomatz' })).toMatchObject([{ id: pump.id }]);
+  await seller.api.patch(`/listings/${pump.id}`, { status: 'sold' });
+  expect(await fetchAllCards(stack, { q: 'tomatz' })).toMatchObject([{ id: tomatoes.id }]);
+});
+
 test('the sweep reindexes a listing of another catalogue version', async ({ stack }) => {
   const { id } = await publishListing(await createAccount(stack), { title: 'Macabo' });
   await setListingColumns(stack, id, { searchTerms: 'macabo', productIds: [], indexVersion: 1 });

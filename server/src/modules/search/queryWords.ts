@@ -24,8 +24,9 @@ function getUnknownTokens(tokens: Token[]): Token[] {
 
 /** Returns the terms that resolveWords may look up in its `listedTerms`. */
 export function getUncertainTerms(tokens: Token[]): Term[] {
+  const isCompleted = splitUnfinishedEnding(tokens, new Set()).completions.length > 0;
   return getUnknownTokens(tokens).flatMap((token) =>
-    token === tokens.at(-1) && findCorrections(token).length > 0
+    token === tokens.at(-1) && !isCompleted && findCorrections(token).length > 0
       ? [token.stem, createPrefixTerm(token.folded)]
       : [token.stem],
   );

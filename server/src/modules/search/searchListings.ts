@@ -8,7 +8,7 @@ import { getAllClauses, type Keywords } from './keywords';
 import { projectCoordinates } from '../indexing/mapProjection';
 import { getCursorKey, parseSearchCursor, type SearchCursor } from './searchCursor';
 import { getDefaultParse, parseSearchText, type ParsedText } from './searchText';
-import { findListedTerms } from './sql/listedTerms';
+import { findListedTerms, wasTermListed } from './sql/listedTerms';
 import { selectPageRows } from './sql/pageRows';
 import { createFacetTerm, formatTsquery, type Term } from '../indexing/terms';
 
@@ -67,7 +67,9 @@ export async function searchListings(context: AppContext, query: SearchQuery): P
 
   // A correction or completion is usually right, so one query both checks it and reads its page.
   const assumed = getDefaultParse(q);
-  if (!cursor.isRelaxed && (assumed.isCorrected || assumed.isCompleted)) {
+  const isLikely =
+    (assumed.isCorrected || assumed.isCompleted) && !assumed.uncertainTerms.some(wasTermListed);
+  if (!cursor.isRelaxed && isLikely) {
     const page = await fetchPage(context, query, assumed.keywords, cursor, assumed.uncertainTerms);
     if (page.items.length > 0) return addCorrection(page, assumed);
   }

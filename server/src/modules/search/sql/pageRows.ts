@@ -2,7 +2,7 @@ import type { AppContext } from '../../../context';
 import { PAGE_ROW_LIMIT } from '../../../database/pagination';
 import { prepareQuery, type PreparedQuery } from '../../../database/preparedQuery';
 import { CARD_COLUMNS, type CardRow } from '../../listings/cards';
-import { hasPublicMatch } from './listedTerms';
+import { selectPublicMatchId } from './listedTerms';
 import { canReusePlan, selectPageKeys } from './pageKeys';
 import { getQueryShape, type QueryShape, type SearchValues, type SortKey } from './queryShape';
 import { getOrderBy } from './sortOrders';
@@ -21,8 +21,10 @@ function createPageQuery(shape: QueryShape): PageQuery {
         .select(CARD_COLUMNS)
         .select(['page.sortValue', 'page.rankedAt'])
         .$if(shape.hasAbsentTsquery, (query) =>
-          query.where((eb) =>
-            eb.not(hasPublicMatch(bind('absentTsquery', 'tsquery'), bind('now', 'timestamptz'))),
+          query.where(
+            selectPublicMatchId(bind('absentTsquery', 'tsquery'), bind('now', 'timestamptz')),
+            'is',
+            null,
           ),
         )
         .orderBy(getOrderBy(shape.order)),
