@@ -13,6 +13,12 @@ import type { ServerModule } from '../serverModule';
 
 // Most jobs wait on a gateway and hold no connection meanwhile.
 const WORKER_CONCURRENCY = 10;
+const BATCH_DELAY_MS = 50;
+// Fetches jobs in batches. Otherwise every instance queries the queue for each new job.
+const LOCAL_QUEUE = {
+  size: WORKER_CONCURRENCY + 1,
+  refetchDelay: { durationMs: BATCH_DELAY_MS, threshold: WORKER_CONCURRENCY },
+};
 
 /** The library's messages quote the errors of failed jobs, so only the error itself is logged. */
 export function createWorkerLogger(logger: Logger): WorkerLogger {
@@ -52,5 +58,6 @@ export function startWorker(context: AppContext, modules: ServerModule[]): Promi
     logger: createWorkerLogger(context.logger),
     crontab: '* * * * * run_sweeps ?max=1&jobKey=run_sweeps',
     taskList,
+    preset: { worker: { localQueue: LOCAL_QUEUE, completeJobBatchDelay: BATCH_DELAY_MS } },
   });
 }

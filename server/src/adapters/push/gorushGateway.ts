@@ -1,3 +1,7 @@
+import http from 'node:http';
+import https from 'node:https';
+import { json } from 'node:stream/consumers';
+
 import { APPLICATION_ID } from '@luumo/contract/appConfig';
 import { ANDROID_CHANNEL_ID } from '@luumo/contract/notices';
 import { z } from 'zod';
@@ -31,6 +35,19 @@ function buildPlatformFields({ platform, data }: PushMessage): Record<string, un
   };
 }
 
+/** Every chat message sends a push, and `fetch` takes several times the CPU of this. */
+function postJson(url: string, body: object): Promise<http.IncomingMessage> {
+  const options = {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  };
+  const client = new URL(url).protocol === 'https:' ? https : http;
+  return new Promise((resolve, reject) => {
+    client.request(url, options, resolve).on('error', reject).end(JSON.stringify(body));
+  });
+}
+
 export function createGorushGateway(baseUrl: string): PushGateway {
   return {
     async sendPush(message) {
@@ -41,17 +58,12 @@ export function createGorushGateway(baseUrl: string): PushGateway {
         message: message.body,
         ...buildPlatformFields(message),
       };
-      const response = await fetch(`${baseUrl}/api/push`, {
-        method: 'POST',
-        headers: { 'content-type': 'application/json' },
-        body: JSON.stringify({ notifications: [notification] }),
-        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-      });
-      if (!response.ok) {
-        await response.body?.cancel();
-        throw new HttpStatusError('Gorush', response.status);
+      const response = await postJson(`${baseUrl}/api/push`, { notifications: [notification] });
+      if (response.statusCode !== 200) {
+        response.destroy();
+        throw new HttpStatusError('Gorush', response.statusCode ?? 0);
       }
-      const failure = responseSchema.parse(await response.json()).logs?.[0];
+      const failure = responseSchema.parse(await json(response)).logs?.[0];
       if (!failure) return 'accepted';
       if (INVALID_TOKEN_PATTERN.test(failure.error)) return 'token_invalid';
       throw new PushDeliveryError(`Gorush failed to send the push: ${failure.error}`);

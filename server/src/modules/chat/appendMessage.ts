@@ -3,6 +3,7 @@ import { sql, type Insertable } from 'kysely';
 
 import type { AppContext } from '../../context';
 import type { Row, Transaction } from '../../database/connection';
+import { prepareTransactionQuery } from '../../database/preparedQuery';
 import type { Tables } from '../../database/tables';
 import { AppError } from '../../errors';
 import { getUserRoom } from '../../realtime/rooms';
@@ -43,61 +44,79 @@ interface MessageRequest {
   ) => Promise<MessageContent>;
 }
 
-function lockConversation(
-  transaction: Transaction,
-  { senderId, conversationId }: MessageRequest,
-): Promise<LockedConversation> {
-  return transaction
-    .selectFrom('conversations')
-    .innerJoin('users', (join) => join.on('users.id', '=', selectCounterpartId(senderId)))
-    .leftJoin('listings', 'listings.id', 'conversations.listingId')
-    .selectAll('conversations')
-    .select((eb) => [
-      'users.id as recipientId',
-      'users.status as counterpartStatus',
-      'listings.status as listingStatus',
-      'listings.unit as listingUnit',
-      selectBlockReason(senderId, eb.ref('users.id')).as('blockReason'),
-      sql<string>`coalesce(
+const lockConversation = prepareTransactionQuery<MessageRequest, LockedConversation>(
+  (database, bind) => {
+    const senderId = bind('senderId', 'uuid');
+    return database
+      .selectFrom('conversations')
+      .innerJoin('users', (join) => join.on('users.id', '=', selectCounterpartId(senderId)))
+      .leftJoin('listings', 'listings.id', 'conversations.listingId')
+      .selectAll('conversations')
+      .select((eb) => [
+        'users.id as recipientId',
+        'users.status as counterpartStatus',
+        'listings.status as listingStatus',
+        'listings.unit as listingUnit',
+        selectBlockReason(senderId, eb.ref('users.id')).as('blockReason'),
+        sql<string>`coalesce(
         (SELECT name FROM profiles WHERE id = seller_profile_id AND user_id = ${senderId}),
         (SELECT display_name FROM users WHERE id = ${senderId})
       )`.as('senderName'),
-    ])
-    .where('conversations.id', '=', conversationId)
-    .where(hasParticipant(senderId))
-    .forNoKeyUpdate('conversations')
-    .executeTakeFirstOrThrow(() => new AppError('not_found'));
-}
+      ])
+      .where('conversations.id', '=', bind('conversationId', 'uuid'))
+      .where(hasParticipant(senderId))
+      .forNoKeyUpdate('conversations');
+  },
+);
 
 /** Stores the message, and updates its conversation and both inboxes, in one statement. */
-function insertMessage(
-  transaction: Transaction,
-  message: Insertable<Tables['messages']>,
-): Promise<Row<'messages'>> {
-  const { conversationId, sequence, senderId, createdAt, offerStatus } = message;
-  return transaction
-    .with('updatedConversation', (query) =>
-      query
-        .updateTable('conversations')
-        .set({ lastSequence: sequence, lastMessageAt: createdAt })
-        .$if(offerStatus === 'accepted', (update) => update.set({ hasAcceptedOffer: true }))
-        .where('id', '=', conversationId),
-    )
-    .with('updatedParticipants', (query) =>
-      query
-        .updateTable('conversationParticipants')
-        .set({
-          lastActivityAt: createdAt,
-          unreadCount: sql`unread_count + (user_id <> ${senderId})::integer`,
-        })
-        .where('conversationId', '=', conversationId),
-    )
-    .insertInto('messages')
-    .values(message)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirstOrThrow(() => new AppError('id_conflict'));
-}
+const insertMessage = prepareTransactionQuery<Insertable<Tables['messages']>, Row<'messages'>>(
+  (database, bind) => {
+    const conversationId = bind('conversationId', 'uuid');
+    const sequence = bind('sequence', 'integer');
+    const senderId = bind('senderId', 'uuid');
+    const createdAt = bind('createdAt', 'timestamptz');
+    const offerStatus = bind('offerStatus', 'text');
+    return database
+      .with('updatedConversation', (query) =>
+        query
+          .updateTable('conversations')
+          .set({
+            lastSequence: sequence,
+            lastMessageAt: createdAt,
+            hasAcceptedOffer: sql`has_accepted_offer OR (${offerStatus} = 'accepted') IS TRUE`,
+          })
+          .where('id', '=', conversationId),
+      )
+      .with('updatedParticipants', (query) =>
+        query
+          .updateTable('conversationParticipants')
+          .set({
+            lastActivityAt: createdAt,
+            unreadCount: sql`unread_count + (user_id <> ${senderId})::integer`,
+          })
+          .where('conversationId', '=', conversationId),
+      )
+      .insertInto('messages')
+      .values({
+        id: bind('id', 'uuid'),
+        conversationId,
+        sequence,
+        senderId,
+        createdAt,
+        kind: bind('kind', 'text'),
+        body: bind('body', 'text'),
+        photoKey: bind('photoKey', 'text'),
+        offerXaf: bind('offerXaf', 'integer'),
+        offerQuantity: bind('offerQuantity', 'integer'),
+        offerUnit: bind('offerUnit', 'text'),
+        offerStatus,
+        answeredOfferId: bind('answeredOfferId', 'uuid'),
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returningAll();
+  },
+);
 
 /** Stores a message and notifies both participants. A repeat returns the stored message only. */
 export async function appendMessage(
@@ -111,17 +130,19 @@ export async function appendMessage(
     const storedRow = await request.findStored(transaction);
     if (storedRow) return { row: storedRow };
 
-    const conversation = await lockConversation(transaction, request);
+    const [conversation] = await lockConversation(transaction, request);
+    if (!conversation) throw new AppError('not_found');
     const readOnlyReason = getReadOnlyReason(conversation);
     if (readOnlyReason) throw new AppError(readOnlyReason);
     await consumeRateLimit(context, transaction, 'limit_messages', senderId);
-    const row = await insertMessage(transaction, {
+    const [row] = await insertMessage(transaction, {
       ...(await request.prepareContent(transaction, conversation)),
       conversationId,
       senderId,
       sequence: conversation.lastSequence + 1,
       createdAt: clock.now(),
     });
+    if (!row) throw new AppError('id_conflict');
     await upsertMessageNotice(transaction, {
       userId: conversation.recipientId,
       conversationId,

@@ -1,4 +1,4 @@
-import type { Conversation, ConversationsQuery } from '@luumo/contract/chat';
+import type { Conversation, ConversationsQuery, Message } from '@luumo/contract/chat';
 import type { Page, Timestamp } from '@luumo/contract/common';
 import { getMediaPath } from '@luumo/contract/media';
 import { sql } from 'kysely';
@@ -100,8 +100,9 @@ const listConversationRows = prepareQuery<ConversationLookup, ConversationRow>((
 /** A seller appears under the profile that owns the listing, and a buyer under their own name. */
 function buildConversation(
   row: ConversationRow,
+  lastMessages: Message[],
   now: Timestamp,
-): Omit<Conversation, 'lastMessage'> {
+): Conversation {
   const listing = row.listing && isPubliclyViewable(row.listing) ? row.listing : null;
   const isSeller = row.counterpartId === row.sellerUserId;
   const profile = isSeller ? row.sellerProfile : null;
@@ -126,9 +127,12 @@ function buildConversation(
       canCall: isSeller && row.counterpartHasPhone && listing !== null && !row.blockReason,
       readSequence: row.counterpartReadSequence ?? 0,
     },
-    readOnlyReason: getReadOnlyReason(
-      extendObject(row, { listingStatus: row.listing?.status ?? null }),
-    ),
+    readOnlyReason: getReadOnlyReason({
+      counterpartStatus: row.counterpartStatus,
+      blockReason: row.blockReason,
+      listingStatus: row.listing?.status ?? null,
+    }),
+    lastMessage: lastMessages.find(({ conversationId }) => conversationId === row.id) ?? null,
   });
 }
 
@@ -140,11 +144,8 @@ async function loadConversations(
 ): Promise<Conversation[]> {
   const rows = await listConversationRows(context, { userId, conversationIds });
   const lastMessages = await listLastMessages(context, rows);
-  return rows.map((row) =>
-    extendObject(buildConversation(row, context.clock.now()), {
-      lastMessage: lastMessages.find(({ conversationId }) => conversationId === row.id) ?? null,
-    }),
-  );
+  const now = context.clock.now();
+  return rows.map((row) => buildConversation(row, lastMessages, now));
 }
 
 export async function getConversation(

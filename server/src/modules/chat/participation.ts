@@ -11,7 +11,9 @@ type ConversationExpression<Value> = ExpressionWrapper<Tables, 'conversations', 
 
 const eb = expressionBuilder<Tables, 'conversations'>();
 
-export function hasParticipant(userId: string): ConversationExpression<SqlBool> {
+export function hasParticipant(
+  userId: string | Expression<string>,
+): ConversationExpression<SqlBool> {
   return eb.or({ 'conversations.buyerUserId': userId, 'conversations.sellerUserId': userId });
 }
 

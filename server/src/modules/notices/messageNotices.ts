@@ -2,6 +2,7 @@ import type { Timestamp } from '@luumo/contract/common';
 import { sql } from 'kysely';
 
 import type { Database, Transaction } from '../../database/connection';
+import { prepareTransactionQuery, type BindParameter } from '../../database/preparedQuery';
 import { enqueueJob } from '../../jobs/queue';
 import type { NewNotice } from './createNotice';
 
@@ -13,35 +14,38 @@ interface MessageNotice extends Pick<NewNotice, 'userId' | 'text' | 'createdAt'>
   senderId: string;
 }
 
+const upsertNotice = prepareTransactionQuery((database, bind: BindParameter<MessageNotice>) => {
+  const content = { text: bind('text', 'jsonb'), createdAt: bind('createdAt', 'timestamptz') };
+  return database
+    .insertInto('notices')
+    .values({
+      userId: bind('userId', 'uuid'),
+      topic: 'messages',
+      kind: MESSAGE_KIND,
+      subjectType: 'conversation',
+      subjectId: bind('conversationId', 'uuid'),
+      quotedUserId: bind('senderId', 'uuid'),
+      ...content,
+    })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'subjectId'])
+        .where('kind', '=', MESSAGE_KIND)
+        .doUpdateSet({ ...content, readAt: null }),
+    )
+    .returning('id');
+});
+
 /**
  * Moves the conversation's one notice to the top of the recipient's list, unread, and sends one
  * push. `text` appears in that push, so it must not quote the message.
  */
 export async function upsertMessageNotice(
   transaction: Transaction,
-  { userId, conversationId, senderId, text, createdAt }: MessageNotice,
+  notice: MessageNotice,
 ): Promise<void> {
-  const { id } = await transaction
-    .insertInto('notices')
-    .values({
-      userId,
-      topic: 'messages',
-      kind: MESSAGE_KIND,
-      text,
-      subjectType: 'conversation',
-      subjectId: conversationId,
-      quotedUserId: senderId,
-      createdAt,
-    })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'subjectId'])
-        .where('kind', '=', MESSAGE_KIND)
-        .doUpdateSet({ text, createdAt, readAt: null }),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await enqueueJob(transaction, 'deliver_notice', { noticeId: id });
+  const [row] = await upsertNotice(transaction, notice);
+  if (row) await enqueueJob(transaction, 'deliver_notice', { noticeId: row.id });
 }
 
 export async function markMessageNoticeRead(
