@@ -13,11 +13,11 @@ import type { ServerModule } from '../serverModule';
 
 // Most jobs wait on a gateway and hold no connection meanwhile.
 const WORKER_CONCURRENCY = 10;
-const BATCH_DELAY_MS = 50;
+const REFETCH_DELAY_MS = 50;
 // Fetches jobs in batches. Otherwise every instance queries the queue for each new job.
 const LOCAL_QUEUE = {
   size: WORKER_CONCURRENCY + 1,
-  refetchDelay: { durationMs: BATCH_DELAY_MS, threshold: WORKER_CONCURRENCY },
+  refetchDelay: { durationMs: REFETCH_DELAY_MS, threshold: WORKER_CONCURRENCY },
 };
 
 /** The library's messages quote the errors of failed jobs, so only the error itself is logged. */
@@ -58,6 +58,7 @@ export function startWorker(context: AppContext, modules: ServerModule[]): Promi
     logger: createWorkerLogger(context.logger),
     crontab: '* * * * * run_sweeps ?max=1&jobKey=run_sweeps',
     taskList,
-    preset: { worker: { localQueue: LOCAL_QUEUE, completeJobBatchDelay: BATCH_DELAY_MS } },
+    // `completeJobBatchDelay` stays off: a batch that fails in an outage stops the worker for good.
+    preset: { worker: { localQueue: LOCAL_QUEUE } },
   });
 }
