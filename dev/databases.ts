@@ -17,7 +17,7 @@ async function runServerQuery(text: string, values?: string[]): Promise<pg.Query
     return await client.query(text, values);
   } catch (cause) {
     throw new DatabaseSetupError(
-      `Cannot create a database on PostgreSQL (${String(cause)}).\n` +
+      `Cannot manage databases on PostgreSQL (${String(cause)}).\n` +
         'Start PostgreSQL and give your user a role with CREATEDB, or set DATABASE_URL, such as ' +
         'postgresql://user:password@localhost:5432/luumo',
       { cause },

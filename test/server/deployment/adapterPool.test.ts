@@ -14,8 +14,11 @@ const RECONNECTION_PERIOD_MS = 3500;
 test('a connection lost during LISTEN is replaced by exactly one', async ({ database }) => {
   const logger = createLogger('silent');
   const pool = createPool(database.url, 5, logger);
-  pool.once('acquire', (client) => {
+  const client = await pool.connect();
+  // The adapter requests its LISTEN connection before any other.
+  vi.spyOn(pool, 'connect').mockImplementationOnce(async () => {
     client.query('SELECT pg_terminate_backend(pg_backend_pid())').catch(() => undefined);
+    return client;
   });
   const onReconnect = vi.fn();
   const io = createSocketServer(createAdapterPool(pool, onReconnect), logger);
